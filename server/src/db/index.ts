@@ -1,0 +1,3 @@
+export {migrate} from './migrate';
+export {openDatabase} from './openDatabase';
+export {postgresSource} from './postgresSource';
