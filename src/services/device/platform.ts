@@ -1,0 +1,3 @@
+import type {Links} from '../../types/device';
+
+export type PhonePlatform = Links['platform'];
