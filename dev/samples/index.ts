@@ -6,11 +6,12 @@ import {
   type IsoDate,
 } from '../../src/model/calendar';
 import {CONTENT_KINDS} from '../../src/model/content';
+import type {PrayerDay} from '../../src/model/prayerDay';
 import {centreOf, type Zone} from '../../src/model/zone';
 import {readCsv, readJson} from './files';
 import {mosquesAround} from './mosques';
 import {packagedQuran} from './quran';
-import {computeTimetables} from './timetables';
+import {computeTimetables, datesBetween} from './timetables';
 
 export {SAMPLES_DIR} from './files';
 
@@ -38,12 +39,12 @@ export function undatedRecords(): Omit<Published, 'prayerDays'> {
 /** The timetables run from two months before `today` to the end of next year. */
 export function sampleRecords(today: IsoDate): Published {
   const records = undatedRecords();
-  return {
-    ...records,
-    prayerDays: computeTimetables(
-      records.zones,
-      `${addMonths(monthOf(today), -2)}-01`,
-      `${partsOf(today).year + 1}-12-31`,
-    ),
-  };
+  const dates = datesBetween(
+    `${addMonths(monthOf(today), -2)}-01`,
+    `${partsOf(today).year + 1}-12-31`,
+  );
+  return {...records, prayerDays: computeTimetables(records.zones, dates)};
 }
+
+export const samplePrayerDays = (zone: Zone, dates: IsoDate[]): PrayerDay[] =>
+  computeTimetables([zone], dates);

@@ -44,17 +44,22 @@ function clockTime(event: Date, minutesLater: number): ClockTime {
   return CLOCK_TIMES[(minute + MALAYSIA_OFFSET_MINUTES) % DAY_MINUTES];
 }
 
+export const datesBetween = (first: IsoDate, last: IsoDate): IsoDate[] =>
+  Array.from({length: daysBetween(first, last) + 1}, (_, day) =>
+    addDays(first, day),
+  );
+
 /** Times for each zone's centre, on the days when the zone is in force. */
 export function computeTimetables(
   zones: Zone[],
-  first: IsoDate,
-  last: IsoDate,
+  dates: IsoDate[],
 ): PrayerDay[] {
-  const days = Array.from({length: daysBetween(first, last) + 1}, (_, n) => {
-    const date = addDays(first, n);
+  const days = dates.map(date => ({
+    date,
+    hijri: hijriOf(date),
     // adhan reads the day from a Date's local fields.
-    return {date, hijri: hijriOf(date), local: new Date(`${date}T12:00`)};
-  });
+    local: new Date(`${date}T12:00`),
+  }));
 
   return zones.flatMap(zone => {
     const centre = new Coordinates(zone.centreLat, zone.centreLon);
