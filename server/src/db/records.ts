@@ -1,19 +1,22 @@
 import {sql} from 'kysely';
 import type {Collection, Collections, Database} from './tables';
 
-/** The published records of a collection by key, in list order: all, or those named. */
+/**
+ * The published records of a collection by key, in list order. `only` narrows
+ * them by the start of the key, up to any `/`: for times, by zone code.
+ */
 export async function readRecords<C extends Collection>(
   db: Database,
   collection: C,
-  keys?: string[],
+  only?: string[],
 ): Promise<Map<string, Collections[C]>> {
   const rows = await db
     .selectFrom('records')
     .select(['key', 'position', 'data'])
     .where('collection', '=', collection as Collection)
     .where('replaced_in', 'is', null)
-    .$if(keys !== undefined, query =>
-      query.where('key', '=', sql<string>`any(${keys}::text[])`),
+    .$if(only !== undefined, query =>
+      query.where(sql<boolean>`split_part(key, '/', 1) = any(${only}::text[])`),
     )
     .execute();
   // Sorted here, where PostgreSQL would spill a year of times to disk.
@@ -27,3 +30,14 @@ export const listRecords = async <C extends Collection>(
 ): Promise<Collections[C][]> => [
   ...(await readRecords(db, collection)).values(),
 ];
+
+/** Every query in `read` sees the same publication. */
+export const readConsistently = <Result>(
+  db: Database,
+  read: (view: Database) => Promise<Result>,
+): Promise<Result> =>
+  db
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .setAccessMode('read only')
+    .execute(read);

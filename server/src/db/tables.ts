@@ -1,4 +1,5 @@
 import type {Kysely} from 'kysely';
+import type {IsoDate} from '../../../src/model/calendar';
 import type {ContentKind, ContentRecords} from '../../../src/model/content';
 import type {Mosque} from '../../../src/model/mosque';
 import type {PrayerDay} from '../../../src/model/prayerDay';
@@ -13,6 +14,8 @@ export type Collections = {
   towns: TownRecord;
   /** Keyed `WLY01/2027-01-07`. */
   'prayer-times': PrayerDay;
+  /** First days that an editor set, which outrank any file. Keyed `1448-10`. */
+  'hijri-months': {firstDay: IsoDate};
   mosques: Mosque;
   /** Keyed `ar`, `ms` and `en`. */
   quran: QuranEdition;
