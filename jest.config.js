@@ -7,6 +7,10 @@ module.exports = {
       ...shared,
       displayName: 'node',
       testEnvironment: 'node',
+      // These are published as ES modules only.
+      transformIgnorePatterns: [
+        'node_modules/(?!(kdbush|content-disposition|cookie)/)',
+      ],
       testMatch: [
         '<rootDir>/test/{model,services,server,project}/**/*.test.ts',
       ],
