@@ -1,0 +1,100 @@
+import {distanceBetween} from '../../../../src/model/geo';
+import {centreOf, lifeKey} from '../../../../src/model/zone';
+import type {Draft} from '../draft';
+import {layouts} from '../layouts';
+import {byKey, placeOf, readTable} from '../table/readTable';
+import {dayKey, readLives, strandedDays, zoneKeyOf} from '../timetable';
+import {dateSpans, lifeText} from '../wording';
+import type {ImportOptions} from './options';
+
+/** About a minute of sun. A centre that moves further is another place. */
+const MOST_CENTRE_MOVE_KM = 25;
+
+export async function importZones(
+  draft: Draft,
+  files: string[],
+  {accept = []}: ImportOptions,
+): Promise<void> {
+  const rows = await readTable(files, layouts.zones, draft);
+  const published = await draft.read('zones');
+  for (const [key, row] of byKey(rows, lifeKey, draft)) {
+    const before = published.get(key);
+    const zone = {...before, ...row.record};
+    const movedKm =
+      distanceBetween(centreOf(before ?? zone), centreOf(zone)) / 1000;
+    if (zone.validFrom && zone.validTo && zone.validTo < zone.validFrom) {
+      draft.problems.push({
+        ...placeOf(row, 'validTo'),
+        message: `${lifeText(zone)} ends before it begins.`,
+      });
+    } else if (movedKm > MOST_CENTRE_MOVE_KM && !accept.includes(zone.code)) {
+      draft.problems.push({
+        ...placeOf(row),
+        message:
+          `${zone.code}'s centre moves ${Math.round(movedKm)} km. If the code now means another place, ` +
+          `give the day of the change as validFrom. If this corrects its centre, add --accept ${zone.code}.`,
+      });
+    } else {
+      draft.change('zones', key, before, zone);
+    }
+  }
+  if (draft.problems.length > 0) {
+    return;
+  }
+
+  const codes = draft.changes.map(({key}) => key.split('@')[0]);
+  for (const [code, lives] of await readLives(draft)) {
+    if (lives.length > 1 && codes.includes(code)) {
+      draft.notes.push(
+        ...lives.map(life => `${lifeText(life)} is ${life.name}.`),
+      );
+    }
+  }
+  // Kuching's times must never be served as Sibu's, so they go with the change.
+  for (const [code, days] of await strandedDays(draft, codes)) {
+    for (const day of days) {
+      draft.change('prayer-times', dayKey(day), day, undefined);
+    }
+    draft.notes.push(
+      `${code}'s times for ${dateSpans(days.map(day => day.date))} are recalled, as the zone that they were for ends before then.`,
+    );
+  }
+}
+
+export async function importTowns(
+  draft: Draft,
+  files: string[],
+): Promise<void> {
+  const rows = await readTable(files, layouts.towns, draft);
+  const lives = await readLives(draft);
+  const published = await draft.read('towns');
+  const keyed = byKey(rows, town => `${zoneKeyOf(town)}/${town.name}`, draft);
+  for (const [key, row] of keyed) {
+    const {zoneCode, validFrom} = row.record;
+    const zones = lives.get(zoneCode) ?? [];
+    if (zones.some(zone => zone.validFrom === validFrom)) {
+      draft.change('towns', key, published.get(key), row.record);
+      continue;
+    }
+    const others = zones.map(zone => `${lifeText(zone)} (${zone.name})`);
+    draft.problems.push({
+      ...placeOf(row, zones.length > 0 ? 'validFrom' : 'zoneCode'),
+      message:
+        zones.length > 0
+          ? `there is no ${zoneCode} ${validFrom ? `from ${validFrom}` : 'without a validFrom'}, only ${others.join(' and ')}. Give that validFrom, or import the town's zone first.`
+          : `there is no zone ${zoneCode}. Import the zones first.`,
+      rule: 'no zone',
+    });
+  }
+}
+
+export async function importMosques(
+  draft: Draft,
+  files: string[],
+): Promise<void> {
+  const rows = await readTable(files, layouts.mosques, draft);
+  const published = await draft.read('mosques');
+  for (const [id, {record}] of byKey(rows, mosque => mosque.id, draft)) {
+    draft.change('mosques', id, published.get(id), record);
+  }
+}
