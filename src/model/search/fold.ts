@@ -1,0 +1,21 @@
+export const APOSTROPHES = "'`\u2018\u2019\u02b9-\u02bf";
+const ACCENTS = '\u0300-\u036f';
+const ARABIC_MARKS =
+  '\u0610-\u061a\u0640\u064b-\u065f\u0670\u06d6-\u06ed\u08d3-\u08ff';
+const INVISIBLES = '\u00ad\u200b-\u200f';
+
+const IGNORED = new RegExp(
+  `[${APOSTROPHES}${ACCENTS}${ARABIC_MARKS}${INVISIBLES}]`,
+  'g',
+);
+
+/** Text as it is compared: no case, accents, apostrophes or vowel marks. */
+export const fold = (text: string): string =>
+  text
+    .normalize('NFKD')
+    .replace(IGNORED, '')
+    .toLowerCase()
+    // Arabic letters that people type for one another.
+    .replaceAll('ٱ', 'ا')
+    .replaceAll('ى', 'ي')
+    .replaceAll('ة', 'ه');
