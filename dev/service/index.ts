@@ -3,7 +3,7 @@ import type {AddressInfo} from 'node:net';
 import {setTimeout as sleep} from 'node:timers/promises';
 import cors from '@fastify/cors';
 import Fastify, {type FastifyReply, type FastifyRequest} from 'fastify';
-import {CORS_OPTIONS} from '../../server/src/http/app';
+import {CORS_OPTIONS} from '../../server/src/http/headers';
 import {sendProblem} from '../../server/src/http/problems';
 import {monthQuery} from '../../server/src/http/routes/times';
 import type {Published} from '../../server/src/source';

@@ -40,6 +40,7 @@ async function serve(): Promise<void> {
   log(`Listening at ${address}, with media links under ${publicUrl}`);
 
   await told;
+  setInterval(() => app.server.closeIdleConnections(), 100).unref();
   setTimeout(() => app.server.closeAllConnections(), DRAIN_MS).unref();
   await Promise.all([app.close(), watcher.stop()]);
   await db.destroy();

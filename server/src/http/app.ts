@@ -1,4 +1,4 @@
-import cors, {type FastifyCorsOptions} from '@fastify/cors';
+import cors from '@fastify/cors';
 import swagger from '@fastify/swagger';
 import Fastify, {type FastifyInstance} from 'fastify';
 import {
@@ -7,12 +7,15 @@ import {
   validatorCompiler,
 } from 'fastify-type-provider-zod';
 import {version} from '../../package.json';
+import {CORS_OPTIONS} from './headers';
 import type {Log} from './log';
+import {withMonthShortcut} from './monthShortcut';
 import {errorHandler, sendProblem} from './problems';
 import {contentRoutes} from './routes/content';
 import {mediaRoutes} from './routes/media';
 import {mosqueRoutes} from './routes/mosques';
 import {operationRoutes} from './routes/operations';
+import {dropBlankParameters} from './routes/parameters';
 import {sheetRoutes} from './routes/sheet';
 import {timeRoutes} from './routes/times';
 import type {RouteOptions} from './routes/types';
@@ -21,13 +24,6 @@ export interface AppOptions extends RouteOptions {
   publicUrl: string;
   log: Log;
 }
-
-export const CORS_OPTIONS: FastifyCorsOptions = {
-  origin: '*',
-  methods: 'GET, HEAD',
-  exposedHeaders: 'ETag',
-  maxAge: 86_400,
-};
 
 const ROUTES = [
   timeRoutes,
@@ -48,12 +44,14 @@ export async function createApp({
   const app = Fastify({
     // Fastify's own log would name addresses and query strings.
     logger: false,
+    serverFactory: withMonthShortcut(options.served),
     frameworkErrors: onError,
     // A request that has reached a closing copy still gets its answer.
     return503OnClosing: false,
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
+  app.addHook('preValidation', dropBlankParameters);
   app.setErrorHandler(onError);
   app.setNotFoundHandler((_, reply) =>
     sendProblem(reply, 404, 'Nothing is here. /openapi.json lists the API.'),

@@ -2,20 +2,28 @@ import {createHash} from 'node:crypto';
 import {setImmediate as nextTurn} from 'node:timers/promises';
 import {promisify} from 'node:util';
 import {gzip, gzipSync} from 'node:zlib';
+import {CACHE_CONTROL, headerList, JSON_TYPE} from './headers';
 
-export const JSON_TYPE = 'application/json; charset=utf-8';
+export interface Answer {
+  status: number;
+  headers: string[];
+  /** A string holds one byte in each letter. */
+  body: Buffer | string;
+}
 
-/** A body that is ready to send, in both encodings. */
+/** One body, ready to send in each form that a client may ask for. */
 export interface Prepared {
-  type: string;
   /** Made from the content alone, so that every copy of the service agrees. */
-  etag: string;
-  plain: Buffer;
-  gzipped: Buffer;
+  tag: string;
+  plain: Answer;
+  gzipped: Answer;
+  unchanged: Answer;
 }
 
 export type PrepareList = (records: object[]) => Promise<Prepared>;
 
+/** Node joins a string to its headers, which is quicker up to this size. */
+const TINY_BYTES = 1024;
 /** Up to this size, compressing costs less than handing it to a thread. */
 const SMALL_BYTES = 64 * 1024;
 /** How long preparing may keep requests waiting. */
@@ -23,26 +31,46 @@ const SLICE_MS = 8;
 
 const gzipInThread = promisify(gzip);
 
-// Weak, since the two encodings share it.
-const etagOf = (plain: Buffer): string =>
-  `W/"${createHash('sha256').update(plain).digest('base64url').slice(0, 22)}"`;
+const tagOf = (plain: Buffer): string =>
+  `"${createHash('sha256').update(plain).digest('base64url').slice(0, 22)}"`;
 
 export async function prepare(
   type: string,
   plain: Buffer,
-  etag: string = etagOf(plain),
+  tag: string = tagOf(plain),
 ): Promise<Prepared> {
   const gzipped =
     plain.length <= SMALL_BYTES
       ? gzipSync(plain, {level: 9})
       : await gzipInThread(plain, {chunkSize: 4 * SMALL_BYTES});
-  // zlib returns a view of its whole working buffer, which the copy lets go.
-  return {type, etag, plain, gzipped: Buffer.from(gzipped)};
+  const caching = {
+    'cache-control': CACHE_CONTROL,
+    vary: 'Accept-Encoding',
+    // Weak, since the two encodings share it.
+    etag: `W/${tag}`,
+  };
+  const answer = (bytes: Buffer, more?: Record<string, string>): Answer => ({
+    status: 200,
+    headers: headerList({
+      ...caching,
+      'content-type': type,
+      'content-length': String(bytes.length),
+      ...more,
+    }),
+    body: bytes.length <= TINY_BYTES ? bytes.toString('latin1') : bytes,
+  });
+  return {
+    tag,
+    plain: answer(plain),
+    // zlib returns a view of its whole working buffer, which the copy lets go.
+    gzipped: answer(Buffer.from(gzipped), {'content-encoding': 'gzip'}),
+    unchanged: {status: 304, headers: headerList(caching), body: ''},
+  };
 }
 
 /**
  * Prepares JSON arrays a slice at a time, so that requests are answered in
- * between. Each goes into `made` by its ETag, and one that is already there or
+ * between. Each goes into `made` by its tag, and one that is already there or
  * in `earlier` is not compressed again.
  */
 export function listPreparer(
@@ -66,12 +94,12 @@ export function listPreparer(
       }
     }
     const plain = Buffer.concat([...chunks, Buffer.from(`${text}]`)]);
-    const etag = etagOf(plain);
+    const tag = tagOf(plain);
     const prepared =
-      made.get(etag) ??
-      earlier?.get(etag) ??
-      (await prepare(JSON_TYPE, plain, etag));
-    made.set(etag, prepared);
+      made.get(tag) ??
+      earlier?.get(tag) ??
+      (await prepare(JSON_TYPE, plain, tag));
+    made.set(tag, prepared);
     return prepared;
   };
 }

@@ -2,8 +2,8 @@ import {STATUS_CODES} from 'node:http';
 import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
 import {hasZodFastifySchemaValidationErrors} from 'fastify-type-provider-zod';
 import {z} from 'zod';
+import {CACHE_CONTROL} from './headers';
 import type {Log} from './log';
-import {CACHE_CONTROL} from './sendPrepared';
 
 export const problemSchema = z.object({
   statusCode: z.number().int(),

@@ -6,7 +6,7 @@ import {
   verseSchema,
 } from '../../../../src/model/content';
 import {badParameter} from '../problems';
-import {sendPrepared} from '../sendPrepared';
+import {sendPrepared} from '../send';
 import {lang, numberFrom} from './parameters';
 import type {Routes} from './types';
 
@@ -36,7 +36,7 @@ export const contentRoutes: Routes = async (app, {served}) => {
     {
       schema: {
         summary: "A surah's verses, with their translation",
-        params: z.object({number: numberFrom(1, SURAH_COUNT, {whole: true})}),
+        params: z.object({number: numberFrom(1, SURAH_COUNT).int()}),
         querystring,
         response: {
           200: z

@@ -1,18 +1,19 @@
-import type {FastifyReply} from 'fastify';
 import {z} from 'zod';
 import {
   MAX_MOSQUE_RADIUS_M,
   nearbyMosqueSchema,
 } from '../../../../src/model/mosque';
-import {JSON_TYPE} from '../prepared';
+import {headerList, JSON_TYPE} from '../headers';
 import {badParameter} from '../problems';
+import {writeAnswer} from '../send';
 import {numberFrom} from './parameters';
 import type {Routes} from './types';
 
 // The request's address holds a position, which no cache on the way may keep.
-function sendUnkept(reply: FastifyReply, json: string): void {
-  reply.header('cache-control', 'no-store').type(JSON_TYPE).send(json);
-}
+const HEADERS = headerList({
+  'cache-control': 'no-store',
+  'content-type': JSON_TYPE,
+});
 
 export const mosqueRoutes: Routes = async (app, {served}) => {
   app.get(
@@ -31,7 +32,10 @@ export const mosqueRoutes: Routes = async (app, {served}) => {
         },
       },
     },
-    ({query}, reply) =>
-      sendUnkept(reply, served().snapshot.mosquesNear(query, query.radius)),
+    ({query}, reply) => {
+      const body = served().snapshot.mosquesNear(query, query.radius);
+      const headers = [...HEADERS, 'content-length', String(body.length)];
+      writeAnswer(reply.hijack().raw, {status: 200, headers, body});
+    },
   );
 };

@@ -1,6 +1,7 @@
 import {z} from 'zod';
-import {JSON_TYPE, prepare, type Prepared} from '../prepared';
-import {sendPrepared} from '../sendPrepared';
+import {JSON_TYPE} from '../headers';
+import {prepare, type Prepared} from '../prepared';
+import {sendPrepared} from '../send';
 import type {Routes} from './types';
 
 const healthSchema = z.object({

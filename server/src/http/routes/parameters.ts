@@ -1,3 +1,4 @@
+import type {preValidationHookHandler} from 'fastify';
 import {z} from 'zod';
 import {LANGUAGES} from '../../../../src/model/fields';
 
@@ -6,19 +7,25 @@ export const lang = z
   .default('ms')
   .describe('Whatever is not translated comes in Malay.');
 
-/** A decimal number within limits. `Number` alone would read '' as zero. */
-export function numberFrom(
-  min: number,
-  max: number,
-  {whole = false}: {whole?: boolean} = {},
-): z.ZodEffects<z.ZodNumber, number, unknown> {
-  const message = `must be a ${whole ? 'whole ' : ''}number from ${min} to ${max}`;
-  const number = z
+export function numberFrom(min: number, max: number): z.ZodNumber {
+  const message = `must be a number from ${min} to ${max}`;
+  return z.coerce
     .number({errorMap: () => ({message})})
     .min(min)
     .max(max);
-  return z.preprocess(
-    text => (/^-?\d*\.?\d+$/.test(String(text)) ? Number(text) : text),
-    whole ? number.int() : number,
-  );
 }
+
+/** A blank parameter counts as left out. `lat=` would otherwise be the equator. */
+export const dropBlankParameters: preValidationHookHandler = (
+  request,
+  _,
+  done,
+) => {
+  const query = request.query as Record<string, unknown>;
+  for (const name of Object.keys(query)) {
+    if (String(query[name]).trim() === '') {
+      query[name] = undefined;
+    }
+  }
+  done();
+};

@@ -2,16 +2,16 @@ import type {FastifyReply} from 'fastify';
 import {jsonSchemaTransform} from 'fastify-type-provider-zod';
 import {LruMap} from 'toad-cache';
 import type {Language} from '../../../../src/model/fields';
+import {HTML_TYPE} from '../headers';
 import {prepare, type Prepared} from '../prepared';
 import {badParameter, withStatus} from '../problems';
-import {sendPrepared} from '../sendPrepared';
+import {sendPrepared} from '../send';
 import {monthSheet} from '../sheet/monthSheet';
 import {noticePage, type Notice} from '../sheet/page';
 import {lang} from './parameters';
 import {monthQuery} from './times';
 import type {Routes} from './types';
 
-const HTML_TYPE = 'text/html; charset=utf-8';
 /** Each holds its fonts, so only about two months of every zone are kept. */
 const KEPT_SHEETS = 300;
 

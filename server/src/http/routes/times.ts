@@ -7,7 +7,7 @@ import {
 import {prayerDaySchema} from '../../../../src/model/prayerDay';
 import {zoneSchema} from '../../../../src/model/zone';
 import {badParameter, problemSchema, sendProblem} from '../problems';
-import {sendPrepared} from '../sendPrepared';
+import {sendPrepared} from '../send';
 import type {Routes} from './types';
 
 export const monthQuery = z.object({

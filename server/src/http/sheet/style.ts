@@ -35,7 +35,7 @@ table { width: 100%; border-spacing: 0; text-align: center; white-space: nowrap;
   font-variant-numeric: tabular-nums; }
 th, td { padding: 0 1mm; }
 thead th { height: 8.5mm; background: #e1ffd1; color: #135719; font-size: 8.5pt; }
-thead .time { width: 8.9%; }
+thead .time { width: 8.5%; }
 tbody th { font-weight: 400; }
 tbody tr:nth-child(even) { background: #f0fdf4; }
 tr > :first-child { padding-left: 3mm; border-radius: 2mm 0 0 2mm; }
@@ -75,18 +75,18 @@ button:active { background: #135719; }
 }
 @media screen and (max-width: 799px) {
   section { padding: 8px; }
-  tbody tr { height: 32px; }
+  tbody tr { height: 36px; }
 }
 @media screen and (max-width: 680px) {
-  header { padding: 20px 84px 20px 16px; }
+  header { padding: 20px 104px 20px 16px; }
   header svg { width: 120px; }
   h1 { font-size: 18pt; }
   th, td { padding: 0 1px; }
   tr > :first-child { padding-left: 2px; }
-  thead th, .day { font-size: 2.2vw; }
-  td.time { font-size: 3vw; }
+  thead th, .day { font-size: 2.4vw; text-align: center; }
+  td.time, .day b { font-size: 3.2vw; }
   td mark { padding: 2px; }
-  .day b { margin: 0; }
+  .day b { display: block; width: auto; margin: 0; text-align: center; }
   .full { display: none; }
   .short { display: inline; }
   footer { flex-direction: column; font-size: 9pt; }

@@ -8,7 +8,7 @@ import {
 } from '../../../../src/model/geo';
 import type {Mosque} from '../../../../src/model/mosque';
 
-/** Gives the reply's JSON, nearest first. */
+/** Gives a JSON list, nearest first, with one byte of UTF-8 in each letter. */
 export type MosquesNear = (centre: Position, radiusM: number) => string;
 
 export function indexMosques(mosques: Mosque[]): MosquesNear {
@@ -17,7 +17,9 @@ export function indexMosques(mosques: Mosque[]): MosquesNear {
   index.finish();
   // Only the distance differs between replies, so the rest is written once.
   const openings = mosques.map(({id, name, lat, lon}) =>
-    JSON.stringify({id, name, lat, lon, distanceM: 0}).slice(0, -'0}'.length),
+    Buffer.from(JSON.stringify({id, name, lat, lon, distanceM: 0}))
+      .toString('latin1')
+      .slice(0, -'0}'.length),
   );
 
   return (centre, radiusM) => {
