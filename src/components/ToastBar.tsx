@@ -1,0 +1,55 @@
+import {useMemo, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {Portal, Snackbar} from 'react-native-paper';
+import {useStore} from '../contexts/storeContext';
+import {useToast} from '../contexts/ToastContext';
+import {uuid} from '../model/uuid';
+import {radii} from '../utils/theme';
+import {AppText} from './AppText';
+import {layout, Row} from './Layout';
+import {Touchable} from './Touchable';
+
+export function ToastBar(): ReactNode {
+  const {t} = useTranslation();
+  const store = useToast();
+  const toast = useStore(store);
+  // Each toast gets its full time, and a place above any open dialog.
+  const key = useMemo(() => toast && uuid(), [toast]);
+  const close = (): void => store.set(undefined);
+  return (
+    toast && (
+      <Portal key={key}>
+        <Snackbar
+          visible
+          onDismiss={close}
+          style={styles.bar}
+          wrapperStyle={[layout.column, styles.aboveTabs]}>
+          <Row wraps style={layout.apart}>
+            <AppText variant="detail" tone="background" style={layout.shrink}>
+              {toast.message}
+            </AppText>
+            {toast.onUndo && (
+              <Touchable
+                style={[layout.centre, styles.undo]}
+                onPress={() => {
+                  close();
+                  toast.onUndo?.();
+                }}>
+                <AppText variant="label" tone="tintBorder">
+                  {t('common.undo')}
+                </AppText>
+              </Touchable>
+            )}
+          </Row>
+        </Snackbar>
+      </Portal>
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {borderRadius: radii.md},
+  aboveTabs: {bottom: 68},
+  undo: {marginVertical: -12},
+});

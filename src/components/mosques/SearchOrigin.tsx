@@ -1,0 +1,30 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Place} from '../../model/place';
+import {AppText} from '../AppText';
+import {layout, Row} from '../Layout';
+import {Touchable} from '../Touchable';
+
+/** Says where distances are measured from: a place, or else the phone. */
+export function SearchOrigin({place}: {place?: Place}): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const origin =
+    place &&
+    (place.town?.name ?? t('mosques.zoneCentre', {code: place.zone.code}));
+  return (
+    <Row>
+      <AppText variant="detail" tone="muted" style={layout.fill}>
+        {origin ? t('mosques.fromPlace', {origin}) : t('mosques.fromPosition')}
+      </AppText>
+      <Touchable
+        onPress={() => navigation.navigate('TownPicker')}
+        style={layout.centre}>
+        <AppText variant="label" tone="primary">
+          {t('mosques.pickTown')}
+        </AppText>
+      </Touchable>
+    </Row>
+  );
+}

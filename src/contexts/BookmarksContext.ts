@@ -1,0 +1,6 @@
+import {storeContext} from './storeContext';
+
+export const [BookmarksProvider, useSavedBookmarks] = storeContext(
+  'Bookmarks',
+  core => core.personal.bookmarks,
+);

@@ -1,0 +1,6 @@
+import {storeContext} from './storeContext';
+
+export const [PlayerProvider, usePlayerState] = storeContext(
+  'Player',
+  core => core.player.state,
+);

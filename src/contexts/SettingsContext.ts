@@ -1,0 +1,6 @@
+import {storeContext} from './storeContext';
+
+export const [SettingsProvider, useSettings] = storeContext(
+  'Settings',
+  core => core.personal.settings,
+);
