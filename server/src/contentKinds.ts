@@ -17,6 +17,8 @@ export interface KindRules<Field extends string = string> {
   links?: Field[];
   /** Fields that every record has, but that an editor may leave empty. */
   mayBeEmpty?: Field[];
+  /** The app groups records by this field, so it needs one spelling. */
+  groupedBy?: Field;
   /** The time that an import fills in where the file gives none. */
   stamp?: {field: Field; when: 'added' | 'changed'};
 }
@@ -35,6 +37,7 @@ export const contentKinds: Record<ContentKind, KindRules> = {
     key: 'id',
     translated: ['category', 'question', 'answer'],
     mayBeEmpty: ['category'],
+    groupedBy: 'category',
     stamp: {field: 'updatedAt', when: 'changed'},
   },
   glossary: {
@@ -49,6 +52,7 @@ export const contentKinds: Record<ContentKind, KindRules> = {
     translated: ['occasion', 'translation', 'title', 'source'],
     perLanguage: ['transliteration'],
     mayBeEmpty: ['transliteration'],
+    groupedBy: 'occasion',
   },
   surahs: {
     key: 'number',

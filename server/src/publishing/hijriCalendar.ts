@@ -78,6 +78,19 @@ export function moveMonth(
   return moveMonth(moved, next, addDays(firstDay, allowed));
 }
 
+/** A month's first day if it is known, or else within a day by its neighbour's. */
+function expectedFirstDay(
+  firstDays: FirstDays,
+  month: HijriMonth,
+): IsoDate | undefined {
+  for (const step of [0, -1, 1]) {
+    const known = firstDays.get(hijriMonthAfter(month, step));
+    if (known) {
+      return addDays(known, -step * LONG_MONTH);
+    }
+  }
+}
+
 /** Where a day falls once its month, or the next, starts on another day. */
 function redate({date, hijri}: Dated, firstDays: FirstDays): string {
   const dayOf = (month: HijriMonth): number =>
@@ -85,12 +98,13 @@ function redate({date, hijri}: Dated, firstDays: FirstDays): string {
   const own = hijri.slice(0, 7);
   const next = hijriMonthAfter(own);
   let [month, day] = [own, dayOf(own)];
-  if (dayOf(next) >= 1) {
+  if (firstDays.has(next) && dayOf(next) >= 1) {
     [month, day] = [next, dayOf(next)];
   } else if (day > LONG_MONTH) {
     [month, day] = [next, day - LONG_MONTH];
   } else if (day < 1) {
-    [month, day] = [hijriMonthAfter(own, -1), day + LONG_MONTH];
+    month = hijriMonthAfter(own, -1);
+    day = firstDays.has(month) ? dayOf(month) : day + LONG_MONTH;
   }
   return `${month}-${`${day}`.padStart(2, '0')}`;
 }
@@ -106,11 +120,13 @@ export function followSetMonths<Day extends Dated>(
   const given = firstDaysOf(days);
   let firstDays = given;
   for (const [month, {firstDay}] of [...setMonths].sort()) {
-    const own = given.get(month);
-    const applies = own
-      ? Math.abs(daysBetween(own, firstDay)) <= MOST_DRIFT_DAYS
-      : given.has(hijriMonthAfter(month, -1));
-    firstDays = applies ? moveMonth(firstDays, month, firstDay) : firstDays;
+    const expected = expectedFirstDay(given, month);
+    if (
+      expected &&
+      Math.abs(daysBetween(expected, firstDay)) <= MOST_DRIFT_DAYS
+    ) {
+      firstDays = moveMonth(firstDays, month, firstDay);
+    }
   }
   if (
     firstDays === given ||

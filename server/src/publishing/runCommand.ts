@@ -12,6 +12,18 @@ interface Terminal extends Pick<Shell, 'cwd' | 'print' | 'printError'> {
   now: number;
 }
 
+/** Without `--`, npm keeps the options, and a dry run would publish for real. */
+function checkNpmKeptNothing(env: Terminal['env']): void {
+  const kept = ['dry-run', 'lang', 'zone', 'accept', 'by', 'overwrite'].find(
+    option => env[`npm_config_${option.replace('-', '_')}`],
+  );
+  if (kept) {
+    throw new Refusal(
+      `npm took --${kept} for itself. Put -- first: npm run content -- import …`,
+    );
+  }
+}
+
 function explain(error: unknown): string {
   if (error instanceof Refusal || error instanceof ConfigError) {
     return error.message;
@@ -49,6 +61,7 @@ export async function runCommand(
     },
   });
   try {
+    checkNpmKeptNothing(env);
     await program.parseAsync(args, {from: 'user'});
     return status;
   } catch (error) {

@@ -3,10 +3,14 @@ import {contentSchemas, type ContentKind} from '../../../../src/model/content';
 import {contentKinds} from '../../contentKinds';
 import {changedFields, isSame, type Draft, type Fields} from '../draft';
 import {contentLayout, englishFieldsOf} from '../layouts';
+import {Refusal} from '../problems';
 import {byKey, placeOf, readTable} from '../table/readTable';
 import {listed, quoted} from '../wording';
 import {attachMedia} from './attachMedia';
 import type {ImportOptions} from './options';
+import {unifySpelling} from './spelling';
+
+const ENGLISH_FILE = /[-_. ](en|english)\.\w+$/i;
 
 function malayRecord(
   kind: ContentKind,
@@ -57,13 +61,23 @@ export async function importContent(
   draft: Draft,
   kind: ContentKind,
   files: string[],
-  {lang = 'ms'}: ImportOptions,
+  options: ImportOptions,
 ): Promise<void> {
+  const {lang = 'ms'} = options;
+  if (!options.lang && files.some(file => ENGLISH_FILE.test(file))) {
+    throw new Refusal(
+      'By its name the file is in English, and it would replace the Malay. Add --lang en, or --lang ms if it is Malay.',
+    );
+  }
   const rules = contentKinds[kind];
   const rows = await readTable(files, contentLayout(kind, lang), draft);
   await attachMedia(draft, rows, rules);
   const keyed = byKey(rows, record => `${record[rules.key]}`, draft);
   const inMalay: Map<string, Fields> = await draft.read(kind);
+  const inEnglish = await draft.read(`${kind}:en`);
+  if (rules.groupedBy) {
+    unifySpelling(keyed, lang === 'ms' ? inMalay : inEnglish, rules.groupedBy);
+  }
 
   if (lang === 'ms') {
     for (const [id, {record}] of keyed) {
@@ -74,7 +88,6 @@ export async function importContent(
     return;
   }
 
-  const inEnglish = await draft.read(`${kind}:en`);
   const expected = [...englishFieldsOf(kind), 'thumbUrl', rules.stamp?.field];
   const leftOut = new Set<string>();
   for (const [id, row] of keyed) {

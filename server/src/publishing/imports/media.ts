@@ -2,7 +2,7 @@ import {createHash, randomUUID} from 'node:crypto';
 import {existsSync} from 'node:fs';
 import {mkdir, readFile, rename, stat, writeFile} from 'node:fs/promises';
 import path from 'node:path';
-import {filetypeextension} from 'magic-bytes.js';
+import {filetypename, register} from 'magic-bytes.js';
 import sharp from 'sharp';
 import type {MediaType} from '../../contentKinds';
 import {MB} from '../inputFile';
@@ -18,6 +18,9 @@ const FORMATS: Record<MediaType, string[]> = {
   audio: ['mp3', 'm4a', 'aac', 'wav'],
   PDF: ['pdf'],
 };
+
+// Recitations are often MPEG 2.5, the low-rate MP3 that magic-bytes lacks.
+register('mp3', ['0xFF', '0xE3']);
 
 export interface MediaFile {
   source: string;
@@ -72,8 +75,11 @@ export async function inspectMedia(
   const source = await locate(folder, given);
   const bytes = await readFile(source);
   const allowed = types.flatMap(type => FORMATS[type]);
-  const seen = filetypeextension(bytes.subarray(0, 100));
-  const format = allowed.find(extension => seen.includes(extension));
+  const seen = filetypename(bytes.subarray(0, 100));
+  // An M4A file is an MP4 file with no picture.
+  const format = allowed.find(name =>
+    seen.includes(name.replace('m4a', 'mp4')),
+  );
   if (!format) {
     throw new Refusal(
       `is not the ${types.join(' or ')} that belongs here (${allowed.join(', ')})`,

@@ -6,6 +6,7 @@ import {byKey, placeOf, readTable} from '../table/readTable';
 import {dayKey, readLives, strandedDays, zoneKeyOf} from '../timetable';
 import {dateSpans, lifeText} from '../wording';
 import type {ImportOptions} from './options';
+import {unifySpelling} from './spelling';
 
 /** About a minute of sun. A centre that moves further is another place. */
 const MOST_CENTRE_MOVE_KM = 25;
@@ -17,7 +18,9 @@ export async function importZones(
 ): Promise<void> {
   const rows = await readTable(files, layouts.zones, draft);
   const published = await draft.read('zones');
-  for (const [key, row] of byKey(rows, lifeKey, draft)) {
+  const keyed = byKey(rows, lifeKey, draft);
+  unifySpelling(keyed, published, 'state');
+  for (const [key, row] of keyed) {
     const before = published.get(key);
     const zone = {...before, ...row.record};
     const movedKm =

@@ -42,6 +42,9 @@ function readDecimal(cell: string): number {
 }
 
 function readWholeNumber(cell: string): number {
+  if (/e/i.test(cell) && Number.isInteger(Number(cell))) {
+    return Number(cell);
+  }
   if (!/^(\d+|\d{1,3}([,\s]\d{3})+)([.,]00?)?$/.test(cell)) {
     throw new Refusal('must be a whole number');
   }

@@ -71,8 +71,14 @@ export function readDate(cell: string): string {
 }
 
 /** Also reads a month with no day: `Syawal 1448` gives `1448-10`. */
-export const readHijriDate = (cell: string): string =>
-  partsIn(cell.replace(/(?<=\d) ?A?H$/i, ''), hijriMonthNamed).join('-');
+export function readHijriDate(cell: string): string {
+  if (/^(#+|-\d{6})$/.test(cell)) {
+    throw new Refusal(
+      'is a Hijri date that the spreadsheet took for a Gregorian one. Format the column as Text and enter it again, or write it as 22 Rejab 1448',
+    );
+  }
+  return partsIn(cell.replace(/(?<=\d) ?A?H$/i, ''), hijriMonthNamed).join('-');
+}
 
 /** The first hour of the twelve that each word for a part of the day covers. */
 const PERIODS = new Map([
@@ -116,8 +122,8 @@ export function readMoment(cell: string): string {
   if (/^\d{12,13}$/.test(cell)) {
     return new Date(Number(cell)).toISOString();
   }
-  if (/^\d{4}-\d\d-\d\dT.*(Z|[+-]\d\d:\d\d)$/.test(cell)) {
-    return cell;
+  if (/^\d{4}-\d\d-\d\d[T ].*(Z|[+-]\d\d:?\d\d)$/.test(cell)) {
+    return cell.replace(' ', 'T').replace(/ ?([+-]\d\d):?(\d\d)$/, '$1:$2');
   }
   const [, date, time] = /^(.+?\d),?[T ](\d\d?:\d\d.*)$/.exec(cell) ?? [];
   return date

@@ -26,19 +26,26 @@ export interface Grid {
 /** How many of a row's cells are known headings. */
 type Score = (row: string[]) => number;
 
+/** Excel keeps a time as a fraction of its day zero, a hair out either way. */
+function dateCellText(cell: Date): string {
+  const moment = new Date(Math.round(cell.getTime() / 1000) * 1000);
+  const year = moment.getUTCFullYear();
+  if (!(year >= 1899)) {
+    // As Excel shows it. Spreadsheets disagree by nine days on dates this old.
+    return '########';
+  }
+  const [date, time] = moment.toISOString().slice(0, 19).split('T');
+  return year < 1905 ? time : `${date} ${time}`.replace(' 00:00:00', '');
+}
+
 function textOf(cell: unknown): string {
   if (Array.isArray(cell)) {
     return cell.map(textOf).join('\n');
   }
   if (cell instanceof Date) {
-    // Excel keeps a time as a fraction of a day in 1899, a hair out either way.
-    const moment = new Date(Math.round(cell.getTime() / 1000) * 1000);
-    const [date, time] = moment.toISOString().slice(0, 19).split('T');
-    return date < '1905' ? time : `${date} ${time}`.replace(' 00:00:00', '');
+    return dateCellText(cell);
   }
-  return isRecord(cell)
-    ? JSON.stringify(cell)
-    : `${cell ?? ''}`.replace(/\r\n?/g, '\n');
+  return `${cell ?? ''}`.replace(/\r\n?/g, '\n');
 }
 
 const isRecord = (value: unknown): value is Fields =>
@@ -84,7 +91,7 @@ function parseJson(text: string): unknown {
   }
 }
 
-function jsonGrid(text: string): Grid {
+function jsonGrids(text: string): Grid[] {
   const json = parseJson(text);
   // e-Solat wraps its days, and names their zone once.
   const {prayerTime: records, zone} = isRecord(json)
@@ -104,7 +111,7 @@ function jsonGrid(text: string): Grid {
   const rows = records.map(record =>
     headings.map(heading => textOf(record[heading] ?? shared[heading])),
   );
-  return {headings, rows, firstRow: 1};
+  return rows.length > 0 ? [{headings, rows, firstRow: 1}] : [];
 }
 
 async function workbookGrids(bytes: Buffer, score: Score): Promise<Grid[]> {
@@ -135,7 +142,7 @@ async function gridsIn(
     throw new Refusal('save it as .xlsx, .csv or .json first.');
   }
   const text = decode(await readBytes(file, MOST_TEXT_MB, desk));
-  return [extension === '.json' ? jsonGrid(text) : csvGrid(text, score)];
+  return extension === '.json' ? jsonGrids(text) : [csvGrid(text, score)];
 }
 
 export async function readGrids(

@@ -1,6 +1,6 @@
 import path from 'node:path';
 import Papa from 'papaparse';
-import writeWorkbook from 'write-excel-file/node';
+import writeWorkbook from 'write-excel-file/universal';
 import type {Fields} from '../draft';
 import {Refusal} from '../problems';
 import {figure} from '../wording';
@@ -15,7 +15,7 @@ type Cell = string | number;
 const cellOf = (value: unknown): Cell =>
   Array.isArray(value) ? value.join(' | ') : ((value ?? '') as Cell);
 
-function workbookOf(fields: string[], rows: Cell[][]): Promise<Buffer> {
+async function workbookOf(fields: string[], rows: Cell[][]): Promise<Buffer> {
   const lengths = fields.map((field, at) =>
     rows.reduce(
       (most, row) => Math.max(most, `${row[at]}`.length),
@@ -33,13 +33,14 @@ function workbookOf(fields: string[], rows: Cell[][]): Promise<Buffer> {
       typeof value === 'number' ? value : {value, type: String, format: '@'},
     ),
   );
-  return writeWorkbook(
+  const workbook = await writeWorkbook(
     [fields.map(value => ({value, fontWeight: 'bold' as const})), ...body],
     {
       columns: lengths.map(length => ({width: Math.min(length + 4, 60)})),
       stickyRowsCount: 1,
     },
-  ).toBuffer();
+  ).toBlob();
+  return Buffer.from(await workbook.arrayBuffer());
 }
 
 /** The contents of a table file, in the format that its name asks for. */
