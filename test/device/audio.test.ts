@@ -121,9 +121,11 @@ describe.each(['android', 'ios'])('on %s', platform => {
   });
 
   test('headphones coming out are an interruption for good', async () => {
-    const {phone, heard} = await playing(platform);
+    const {phone, engine, heard} = await playing(platform);
     phone.unplugHeadphones();
     expect(heard()).toEqual(['lost', 'paused']);
+    await engine.resume();
+    expect(heard()).toEqual(['buffering', 'playing']);
   });
 
   test('a call does not wake a track that the user had paused', async () => {
@@ -142,7 +144,7 @@ test('on iOS a call is bracketed, and not taken for headphones coming out', asyn
   phone.endCall();
   expect(heard()).toEqual(['ended']);
   await engine.resume();
-  expect(phone.isAudible()).toBe(true);
+  expect([phone.isAudible(), heard().at(-1)]).toEqual([true, 'playing']);
 });
 
 test('on Android the player sits out a call by itself', async () => {

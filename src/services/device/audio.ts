@@ -164,6 +164,9 @@ export function createAudioEngine(
     async resume() {
       if (loaded && !wantsSound) {
         await play();
+        // Silenced by the system, iOS's player still calls itself playing, and
+        // so has no change to announce.
+        onState(await player.getPlaybackState());
       }
     },
 

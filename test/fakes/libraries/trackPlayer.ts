@@ -23,11 +23,18 @@ const constants = {
 export function createFakeTrackPlayer({platform = 'ios'} = {}) {
   const events = new EventEmitter();
   let setup;
+  let state = State.None;
   let playWhenReady = false;
   let buffered = false;
   let inCall = false;
 
-  const enter = state => events.emit(Event.PlaybackState, {state});
+  function enter(next) {
+    if (next !== state) {
+      state = next;
+      events.emit(Event.PlaybackState, {state});
+    }
+  }
+
   const announceSound = () => phone.isAudible() && enter(State.Playing);
 
   function setPlayWhenReady(value) {
@@ -67,6 +74,7 @@ export function createFakeTrackPlayer({platform = 'ios'} = {}) {
       setup = options;
     },
     addEventListener: (name, listener) => events.on(name, listener),
+    getPlaybackState: async () => ({state}),
     updateOptions: afterSetup(({capabilities}) => {
       phone.lockScreenButtons = capabilities;
     }),
