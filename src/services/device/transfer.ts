@@ -1,9 +1,6 @@
 import type BlobUtil from 'react-native-blob-util';
 import type {TransferOptions, TransferReply} from '../../types/files';
 
-/** On Android the library would wait for ever on a line that has gone quiet. */
-const SILENCE_LIMIT_MS = 30_000;
-
 function expectedBytesOf(headers: Record<string, string>): number | undefined {
   const header = (wanted: string) =>
     Object.entries(headers).find(
@@ -31,23 +28,14 @@ export async function transfer(
   const cancel = () => {
     task.cancel();
   };
-  let silence = setTimeout(cancel, SILENCE_LIMIT_MS);
-  let settled = false;
   signal.addEventListener('abort', cancel);
-  task.progress((received, total) => {
-    // The library never removes its progress listener.
-    if (!settled) {
-      clearTimeout(silence);
-      silence = setTimeout(cancel, SILENCE_LIMIT_MS);
-      onProgress(received, total > 0 ? total : undefined);
-    }
-  });
+  task.progress((received, total) =>
+    onProgress(received, total > 0 ? total : undefined),
+  );
   try {
     const {status, headers} = (await task).info();
     return {status, expectedBytes: expectedBytesOf(headers ?? {})};
   } finally {
-    settled = true;
-    clearTimeout(silence);
     signal.removeEventListener('abort', cancel);
   }
 }
