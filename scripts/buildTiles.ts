@@ -1,7 +1,7 @@
 // Draws src/assets/tiles from OpenStreetMap's coastline. The result is committed.
 import {readdir, readFile, rm, writeFile} from 'node:fs/promises';
 import path from 'node:path';
-import sharp from 'sharp';
+import sharp, {type Color} from 'sharp';
 import {toMercator, type Point} from '../src/model/mapViewport';
 import {
   TILES_ACROSS,
@@ -100,7 +100,7 @@ function landOn(tile: Tile, islands: Island[]): Buffer {
   );
 }
 
-const square = (pixels: number, background: sharp.Color) =>
+const square = (pixels: number, background: Color) =>
   sharp({create: {width: pixels, height: pixels, channels: 4, background}});
 
 /** Gives nothing for a tile that is all land. */

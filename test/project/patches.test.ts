@@ -15,8 +15,8 @@ test('each patch is for the version that is installed', () => {
 
 test('track-player has nothing that the New Architecture refuses', () => {
   const module = read(`${PLAYER}/module/MusicModule.kt`);
-  expect(module).not.toMatch(/=\s+scope\.launch/);
-  expect(module.match(/=\s+launch \{/g)).toHaveLength(37);
+  expect(module).not.toMatch(/ =\s+scope\.launch/);
+  expect(module.match(/ =\s+launch \{/g)).toHaveLength(37);
   expect(module.match(/originalItem \?: Bundle\(\)/g)).toHaveLength(2);
   expect(read(`${PLAYER}/service/MusicService.kt`)).not.toContain(
     'reactNativeHost',
