@@ -14,23 +14,31 @@ export interface Finder {
   pattern: RegExp;
 }
 
-const COMMONEST_FIRST = 'anieukrtmsdlhgbpyojwcfzvx';
 /** A consonant between vowels, which a loan may double: tayamum, tayammum. */
 const MAY_DOUBLE = /(?<=[aeiou])([^aeiou])(?=[aeiou])/g;
+const SHORTEST_ANCHOR = 3;
+/** Runs of letters that Malay has too often for them to be anchors. */
+const EVERYWHERE = `bag bah ber dak dal dan dar den har kan lah lam mak man mem
+  meng ngan nya pad pem peng per rang seb tan ter tid yang`;
+const COMMONEST_FIRST = 'anieukrtmsdlhgbpyojwcfzvx';
 
-const rarityOf = (letters: string): number =>
-  [...letters, letters[0]].reduce(
-    (sum, letter) => sum + 6 + COMMONEST_FIRST.indexOf(letter),
-    0,
-  );
+/** About what share of Malay text is this letter. */
+const shareOf = (letter: string): number =>
+  0.4 / (COMMONEST_FIRST.indexOf(letter) + 2);
 
-/** The rarest run of letters that no doubled consonant would break. */
-function anchorOf(core: string): string {
-  const runs = core
+/** A scan slows at each first letter, and far more at each whole anchor. */
+const costOf = (anchor: string): number =>
+  shareOf(anchor[0]) +
+  100 * [...anchor].reduce((share, letter) => share * shareOf(letter), 1);
+
+/** Runs of letters that no doubled consonant would break. */
+function anchorsIn(core: string): string[] {
+  const anchors = core
     .replace(MAY_DOUBLE, '$1 $1')
     .split(' ')
-    .filter(run => run.length >= 3 && core.length > 4);
-  return runs.sort((a, b) => rarityOf(b) - rarityOf(a))[0] ?? core;
+    .flatMap(run => [...run].map((_, start) => run.slice(start)))
+    .filter(run => run.length >= SHORTEST_ANCHOR && !EVERYWHERE.includes(run));
+  return anchors.length > 0 ? anchors : [core];
 }
 
 function patternAt(anchor: string, {before, core, after}: Form): string {
@@ -41,20 +49,23 @@ function patternAt(anchor: string, {before, core, after}: Form): string {
   return `(?=${letters.slice(start).join('')}${after})(?<=${before}${head})`;
 }
 
-/** As few finders as will find all the forms, since each costs one scan. */
+/** Few and cheap finders for all the forms, since each costs one scan. */
 export function findersFor(forms: Form[]): Finder[] {
-  const patterns = new Map<string, Set<string>>();
-  for (const form of [...forms].sort((a, b) => a.core.length - b.core.length)) {
-    const anchor =
-      [...patterns.keys()].find(known => form.core.includes(known)) ??
-      anchorOf(form.core);
-    const choices = patterns.get(anchor) ?? new Set();
-    patterns.set(anchor, choices.add(patternAt(anchor, form)));
+  if (forms.length === 0) {
+    return [];
   }
-  return [...patterns].map(([anchor, choices]) => ({
-    anchor,
-    pattern: new RegExp([...choices].join('|'), 'y'),
-  }));
+  const [{anchor, found}] = anchorsIn(forms[0].core)
+    .map(letters => {
+      const sharing = forms.filter(({core}) => core.includes(letters));
+      const cost = costOf(letters) / sharing.length;
+      return {anchor: letters, found: sharing, cost};
+    })
+    .sort((a, b) => a.cost - b.cost);
+  const patterns = new Set(found.map(form => patternAt(anchor, form)));
+  return [
+    {anchor, pattern: new RegExp([...patterns].join('|'), 'y')},
+    ...findersFor(forms.filter(form => !found.includes(form))),
+  ];
 }
 
 /** Where the next match's anchor stands, or -1. */

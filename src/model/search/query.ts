@@ -1,5 +1,5 @@
 import {formsOf, rootsOf} from './affixes';
-import {findersFor, type Finder} from './finder';
+import {findersFor, type Finder, type Form} from './finder';
 import {APOSTROPHES, fold} from './fold';
 import {readingsOf, respell, spellingsOf} from './spelling';
 import {FILLER_WORDS, SYNONYMS} from './wordLists';
@@ -24,49 +24,65 @@ export function wordsOf(query: string): QueryWord[] {
     .join("'");
   const all: string[] = text.match(WORD) ?? [];
   const last = all[all.length - 1];
-  const telling = all.filter(word => !FILLER_WORDS.includes(word));
+  const telling = all.filter(
+    word => !FILLER_WORDS.includes(word) && !/^[a-z]$/.test(word),
+  );
   return [...new Set(telling.length > 0 ? telling : all)].map(typed => ({
     typed,
     isOpen: typed === last && text.endsWith(last),
   }));
 }
 
-/** What to look for in respelt text. */
+/** What to look for in respelt text. Each of the first three finds more. */
 export interface WordFinders {
   /** The word as it was typed. */
   exact: Finder[];
-  /** Its root or a synonym, with any affixes and in any spelling. */
+  /** Its root, with any affixes and in any spelling. */
+  sameRoot: Finder[];
+  /** Its synonyms too. */
   related: Finder[];
-  /** Longer words that start with it, while it is still being typed. */
+  /** The words that it may become, while it is still being typed. */
   longer: Finder[];
 }
 
 const SYNONYM_ROOTS = SYNONYMS.map(words => words.map(respell));
 
+const synonymForms = (isMeant: (synonym: string) => boolean): Form[] =>
+  SYNONYM_ROOTS.filter(group => group.some(isMeant))
+    .flat()
+    .flatMap(formsOf);
+
 export function findersOf({typed, isOpen}: QueryWord): WordFinders {
   if (!/^\w/.test(typed)) {
     // Arabic joins its article, particles and pronouns to the word.
     const core = typed.replace(/^ال(?=...)/, '');
-    const related = findersFor([{before: '', core, after: ''}]);
-    return {exact: related, related, longer: []};
+    const exact = findersFor([{before: '', core, after: ''}]);
+    return {exact, sameRoot: exact, related: exact, longer: []};
   }
 
   const readings = readingsOf(typed);
-  const asTyped = (after: string): Finder[] =>
-    findersFor(readings.map(core => ({before: '\\b', core, after})));
   const roots = readings
     .flatMap(rootsOf)
     .flatMap(root => spellingsOf(root, typed));
-  const synonyms = SYNONYM_ROOTS.filter(group =>
-    [...readings, ...roots].some(word => group.includes(word)),
-  ).flat();
+  const exact = readings.map(core => ({before: '\\b', core, after: '\\b'}));
+  const sameRoot = [...roots.flatMap(formsOf), ...exact];
+  const synonyms = synonymForms(
+    synonym => readings.includes(synonym) || roots.includes(synonym),
+  );
+
+  const [start] = readings;
+  const longer = [
+    {...formsOf(start)[0], after: ''},
+    ...synonymForms(
+      synonym =>
+        start.length > 5 && synonym !== start && synonym.startsWith(start),
+    ),
+  ];
 
   return {
-    exact: asTyped('\\b'),
-    related: findersFor([
-      ...[...new Set([...roots, ...synonyms])].flatMap(formsOf),
-      ...readings.map(core => ({before: '\\b', core, after: '\\b'})),
-    ]),
-    longer: isOpen ? findersFor([{...formsOf(readings[0])[0], after: ''}]) : [],
+    exact: findersFor(exact),
+    sameRoot: findersFor(sameRoot),
+    related: findersFor([...sameRoot, ...synonyms]),
+    longer: isOpen ? findersFor(longer) : [],
   };
 }

@@ -20,7 +20,7 @@ const CHANGES: Change[] = [
   [/^syo/, 'so'], // sholat
   [/dz|zh/, 'z'], // dzikir
   [/(?<=[aiu])th/, 's'], // kauthar
-  [/([abdfjklmnrstwyz])\1/g, '$1'], // tayammum
+  [/([abdfjklmnrstwyz])\1(?=.)/g, '$1'], // tayammum
   [/(?<=.{4}|sun)ah$/, 'at'], // ibadah, ibadat
   [/(?<=.{4}|sun)at$/, 'ah'],
   [/(?<=^.?[ai])k(?=[dlmnrtwz]...)/, ''], // iktikaf, i'tikaf

@@ -3,9 +3,12 @@ import {fold} from './fold';
 
 /** Other names by which Malaysians know a surah. */
 const OTHER_NAMES: Record<number, string[]> = {
+  3: ['Al-Imran'],
   9: ['Bara’ah'],
   17: ['Bani Israil'],
   40: ['Al-Mu’min'],
+  51: ['Adh-Dhariyat'],
+  58: ['Al-Mujadilah'],
   67: ['Tabarak'],
   76: ['Ad-Dahr'],
   78: ['Amma'],
@@ -18,59 +21,76 @@ const OTHER_NAMES: Record<number, string[]> = {
 const THE_WORD_SURAH = /^(?:sura[ht]?\b|سوره)\s*/;
 const ARTICLE = /^(?:a(?:l|[dnrstz][hy]?)[\s-]+|ال)(?=.)/;
 
-/** One spelling for each sound, so that Yaa Seen and Yasin become the same. */
-const soundOf = (folded: string): string =>
-  folded
-    .replace(/[^a-z0-9\u0621-\u064a]/g, '')
+/** A name's letters, with its article and without. */
+const lettersOf = (folded: string): string[] =>
+  [folded, folded.replace(ARTICLE, '')]
+    .map(name => name.replace(/[^a-z0-9\u0621-\u064a]/g, ''))
+    .filter(Boolean);
+
+/** One spelling for each sound, so that Yaaseen and Yasin become the same. */
+const soundOf = (letters: string): string =>
+  letters
+    .replace(/(?<=[dhqrstz])o(?!o)/g, 'a')
     .replace(/s[hy]|t[hs]/g, 's')
     .replace(/dz/g, 'z')
     .replace(/([dgkz])h/g, '$1')
     .replace(/q/g, 'k')
     .replace(/oo|w/g, 'u')
     .replace(/[ey]/g, 'i')
-    .replace(/o/g, 'a')
     .replace(/k(?=[lmnr])/g, '')
     .replace(/(.)\1+/g, '$1');
 
-/** A name's sound with its article and without. */
-const soundsOf = (folded: string): string[] =>
-  [folded, folded.replace(ARTICLE, '')].map(soundOf);
+/** Endings come and go: Kahf(i), Baqara(h), Nisa(k), Faj(a)r. */
+const stemOf = (sound: string): string =>
+  sound.replace(/(?<=[^aiu]{2})i$|(?<=...a)[hkt]$|(?<=..)a(?=r$)/, '');
 
-/** Endings come and go: Kahf and Kahfi, Baqara and Baqarah, Nisa’ and Nisak. */
-const trimmed = (sound: string): string =>
-  sound.replace(/(?<=...)(?:i|(?<=a)[hkt])$/, '');
+interface Name {
+  letters: string;
+  sound: string;
+  stem: string;
+}
+
+const namesIn = (folded: string): Name[] =>
+  lettersOf(folded).map(letters => {
+    const sound = soundOf(letters);
+    return {letters, sound, stem: stemOf(sound)};
+  });
+
+const knownNames = new WeakMap<Surah, Name[]>();
+
+function namesOf(surah: Surah): Name[] {
+  const names =
+    knownNames.get(surah) ??
+    [surah.nameLatin, surah.nameAr, ...(OTHER_NAMES[surah.number] ?? [])]
+      .map(fold)
+      .flatMap(namesIn);
+  knownNames.set(surah, names);
+  return names;
+}
 
 /** From the closest kind of match to the loosest. */
-const MATCHES: ((name: string, typed: string) => boolean)[] = [
-  (name, typed) => name === typed,
-  (name, typed) => trimmed(name) === trimmed(typed),
-  (name, typed) => name.startsWith(typed),
+const MATCHES: ((name: Name, typed: Name) => boolean)[] = [
+  (name, typed) => name.letters === typed.letters,
+  (name, typed) => name.stem === typed.stem,
+  (name, typed) => name.letters.startsWith(typed.letters),
+  (name, typed) => typed.sound.length > 4 && name.sound.startsWith(typed.sound),
 ];
 
-/** Surahs by number, name or meaning, best first. The name may be half typed. */
+/** Surahs by number or by name, best first. The name may be half typed. */
 export function searchSurahs(surahs: readonly Surah[], query: string): Surah[] {
-  const text = fold(query).trim().replace(THE_WORD_SURAH, '');
+  const folded = fold(query).trim();
+  const text = folded.replace(THE_WORD_SURAH, '');
   if (/^\d+$/.test(text)) {
     return surahs.filter(surah => surah.number === Number(text));
   }
-  const typed = soundsOf(text).filter(Boolean);
-  return surahs
-    .map(surah => {
-      const names = [
-        surah.nameLatin,
-        surah.nameAr,
-        ...(OTHER_NAMES[surah.number] ?? []),
-      ]
-        .map(fold)
-        .flatMap(soundsOf);
-      return {
-        surah,
-        rank: MATCHES.findIndex(matches =>
-          names.some(name => typed.some(sound => matches(name, sound))),
-        ),
-      };
-    })
-    .filter(({rank}) => rank >= 0)
-    .sort((a, b) => a.rank - b.rank)
-    .map(({surah}) => surah);
+  if (text === '') {
+    return folded === '' ? [] : [...surahs];
+  }
+  const typed = namesIn(text);
+  const found = MATCHES.flatMap(matches =>
+    surahs.filter(surah =>
+      namesOf(surah).some(name => typed.some(other => matches(name, other))),
+    ),
+  );
+  return [...new Set(found)];
 }

@@ -1,96 +1,126 @@
-import {countIn, findIn, type Finder} from './finder';
+import {findIn, type Finder} from './finder';
 import {findersOf, wordsOf, type QueryWord} from './query';
-import {patternByEar, respell} from './spelling';
+import {respell} from './spelling';
+import {matchWord, type Texts, type WordMatch} from './wordMatch';
 
 export interface TextSearch<T> {
+  /** The relevant items, best first. The last word may be half typed. */
   search(query: string): T[];
 }
-export const P = {
-  title: 1.5,
-  exact: 0.2,
-  k: 1.2,
-  len: 5000,
-  longer: 0.6,
-  most: 8,
-  cover: 0.3,
-  rel: 0.6,
-  tlen: 100,
-};
 
+// In a long question, later words are sought only in titles and openings.
+const WORDS_SOUGHT_EVERYWHERE = 5;
+const OPENING_LENGTH = 1_000;
+const REMEMBERED_WORDS = 200;
+
+const LEAST_SHARE_OF_QUERY = 0.3;
+const LEAST_SHARE_OF_BEST = 0.3;
+/** A list this short also has room for passing mentions of every word. */
+const SHORT_LIST = 10;
+
+const EXCERPT_WORDS = 24;
+const EXCERPT_LEAD = 3;
+
+/** Remembers recent words, so that a keystroke costs only the changed one. */
+function matcherOf(texts: Texts[]): (word: QueryWord) => WordMatch {
+  const recent = new Map<string, WordMatch>();
+  return word => {
+    const key = word.isOpen ? word.typed : `${word.typed} `;
+    const match = recent.get(key) ?? matchWord(texts, word);
+    recent.delete(key);
+    recent.set(key, match);
+    if (recent.size > REMEMBERED_WORDS) {
+      recent.delete([...recent.keys()][0]);
+    }
+    return match;
+  };
+}
+
+/** There is no index: building one takes longer than a session's scans. */
+function prepare(originals: Texts[]): (words: QueryWord[]) => WordMatch[] {
+  const texts = originals.map(({title, body}) => ({
+    title: respell(title),
+    body: respell(body),
+  }));
+  const everywhere = matcherOf(texts);
+  const inOpenings = matcherOf(
+    texts.map(({title, body}) => ({
+      title,
+      body: body.slice(0, OPENING_LENGTH),
+    })),
+  );
+  return words =>
+    words.map((word, index) =>
+      index < WORDS_SOUGHT_EVERYWHERE ? everywhere(word) : inOpenings(word),
+    );
+}
+
+function rank<T>(items: readonly T[], matches: WordMatch[]): T[] {
+  const results = items.map(item => ({item, score: 0, rarity: 0, words: 0}));
+  for (const {rarity, strengths} of matches) {
+    for (let index = 0; index < strengths.length; index++) {
+      if (strengths[index] > 0) {
+        results[index].score += rarity * strengths[index];
+        results[index].rarity += rarity;
+        results[index].words++;
+      }
+    }
+  }
+
+  // However long a question is, its three rarest words are its subject.
+  const subject = matches
+    .map(match => match.rarity)
+    .sort((a, b) => b - a)
+    .slice(0, 3)
+    .reduce((sum, rarity) => sum + rarity);
+  return results
+    .filter(({rarity}) => rarity >= LEAST_SHARE_OF_QUERY * subject)
+    .sort((a, b) => b.score - a.score)
+    .filter(
+      ({score, words}, place, ranked) =>
+        score >= LEAST_SHARE_OF_BEST * ranked[0].score ||
+        (words === matches.length && place < SHORT_LIST),
+    )
+    .map(({item}) => item);
+}
+
+/** Reads nothing until the first query with a word in it. */
 export function createTextSearch<T>(
   items: readonly T[],
   textOf: (item: T) => {title: string; body: string},
 ): TextSearch<T> {
-  let titles: string[];
-  let bodies: string[];
-  const cache = new Map<string, {rarity: number; strengths: number[]}>();
-  function match(word: QueryWord) {
-    const {exact, related, longer} = findersOf(word);
-    const inTitle = (i: number) =>
-      (P.title * 1.5 * P.tlen) / (P.tlen + titles[i].length);
-    const strength = (finders: Finder[], i: number) => {
-      const n = word.typed.length > 2 ? countIn(bodies[i], finders, P.most) : 0;
-      return (
-        n / (n + P.k * (0.25 + (0.75 * bodies[i].length) / P.len)) +
-        (countIn(titles[i], finders, 1) &&
-          inTitle(i) + P.exact * countIn(titles[i], exact, 1))
-      );
-    };
-    let strengths = titles.map((_, i) => strength(related, i));
-    let found = strengths.filter(Boolean).length;
-    if (word.isOpen) {
-      strengths = strengths.map((s, i) =>
-        Math.max(s, P.longer * strength(longer, i)),
-      );
-      found ||= strengths.filter(Boolean).length;
-    }
-    if (!found && word.typed.length > 4) {
-      const byEar = new RegExp(`\\b${patternByEar(respell(word.typed))}\\b`);
-      strengths = titles.map((t, i) => (byEar.test(t) ? inTitle(i) : 0));
-      found = strengths.filter(Boolean).length;
-    }
-    return {
-      rarity: Math.log(1 + (items.length - found + 0.5) / (found + 0.5)),
-      strengths,
-    };
-  }
+  let matchAll: ReturnType<typeof prepare> | undefined;
   return {
     search(query) {
       const words = wordsOf(query);
-      if (!words.length) {
+      if (words.length === 0) {
         return [];
       }
-      titles ??= items.map(item => respell(textOf(item).title));
-      bodies ??= items.map(item => respell(textOf(item).body));
-      const ms = words.map(w => {
-        const key = w.typed + w.isOpen;
-        const m = cache.get(key) ?? match(w);
-        cache.set(key, m);
-        return m;
-      });
-      const total = ms.reduce((s, m) => s + m.rarity, 0);
-      return items
-        .map((item, i) => ({
-          item,
-          score: ms.reduce((s, m) => s + m.rarity * m.strengths[i], 0),
-          cover: ms.reduce((s, m) => s + (m.strengths[i] && m.rarity), 0),
-        }))
-        .filter(r => r.cover >= P.cover * total)
-        .sort((a, b) => b.score - a.score)
-        .map(r => r.item);
+      matchAll ??= prepare(items.map(item => textOf(item)));
+      return rank(items, matchAll(words));
     },
   };
 }
 
+/** A short passage round the query's first match, or the start of the body. */
 export function excerpt(body: string, query: string): string {
   const words = body.trim().split(/\s+/);
-  const text = respell(words.join('\n'));
-  const places = wordsOf(query)
-    .flatMap(w => findersOf(w).related)
-    .map(f => findIn(text, f))
-    .filter(at => at >= 0);
-  const start = places.length
-    ? Math.max(0, text.slice(0, Math.min(...places)).split('\n').length - 4)
-    : 0;
-  return (start ? '… ' : '') + words.slice(start, start + 24).join(' ');
+  const finders = wordsOf(query).map(findersOf);
+  // Respelling changes lengths but keeps line breaks, so they count the words.
+  const text = finders.length > 0 ? respell(words.join('\n')) : '';
+  const firstOf = (some: Finder[]): number | undefined =>
+    some
+      .map(finder => findIn(text, finder))
+      .filter(at => at >= 0)
+      .sort((a, b) => a - b)[0];
+
+  const at =
+    firstOf(finders.flatMap(({related}) => related)) ??
+    firstOf(finders.flatMap(({longer}) => longer)) ??
+    0;
+  const matched = text.slice(0, at).split('\n').length - 1;
+  const start = matched > 2 * EXCERPT_LEAD ? matched - EXCERPT_LEAD : 0;
+  const end = start + EXCERPT_WORDS;
+  const passage = words.slice(start, end).join(' ');
+  return `${start > 0 ? '…' : ''}${passage}${end < words.length ? '…' : ''}`;
 }

@@ -16,8 +16,8 @@ export const FILLER_WORDS = wordsIn(`
 /** Words that only look affixed: masalah is not masa with -lah. */
 export const UNAFFIXED_WORDS = wordsIn(`
   belang berapa berhala berita dinding kecuali kelapa keluar kemas kepala
-  makalah masalah memang menang menantu mereka pening penting perang perkara
-  perlahan pertama selama sekali sekarang tangan terang
+  makalah masalah memang menang menantu mengada mengadakan mereka pening penting
+  perang perkara perlahan pertama selama sekali sekarang tangan terang
 `);
 
 /** Shorter roots than four letters are taken for chance, but for these. */
@@ -27,7 +27,9 @@ export const SHORT_ROOTS = wordsIn('air cas cat doa had hak ibu sah tua uji');
 export const SYNONYMS = `
   solat sembahyang salat
   puasa saum
+  qada ganti
   zohor zuhur
+  maghrib magrib
   jumaat jumat
   jemaah jamaah
   jamak jama
