@@ -1,4 +1,5 @@
-import validateNotification from '@notifee/react-native/dist/validators/validateNotification';
+import validateAndroid from '@notifee/react-native/dist/validators/validateAndroidNotification';
+import validateIos from '@notifee/react-native/dist/validators/validateIOSNotification';
 import {createNotifier} from '../../src/services/device/notifier';
 import {createFakeNotifee} from '../fakes/libraries/notifee';
 
@@ -69,11 +70,12 @@ test('only the named triggers are cancelled', async () => {
   expect(await notifier.scheduledIds()).toEqual(['b']);
 });
 
-test("notifee's own validator accepts a notice, which sounds and opens the app", async () => {
+test("notifee's own validators accept a notice, which sounds and opens the app", async () => {
   const {phone, notifier} = setUp();
   await notifier.showNow(notice('test', NOON));
-  expect(validateNotification(phone.shown[0]).ios.sound).toBe('default');
-  expect(phone.shown[0].android.pressAction).toEqual({id: 'default'});
+  const [{android, ios}] = phone.shown;
+  expect(validateIos(ios).sound).toBe('default');
+  expect(validateAndroid(android).pressAction.launchActivity).toBe('default');
   expect([...phone.channels.values()]).toMatchObject([{sound: 'default'}]);
 });
 
