@@ -2,6 +2,7 @@ import {prayer as en} from '../../../../src/locales/en/calendar';
 import {prayer as ms} from '../../../../src/locales/ms/calendar';
 import {monthOf, partsOf, weekdayOf} from '../../../../src/model/calendar';
 import {dateTextFor, type DateText} from '../../../../src/model/dateText';
+import {isRamadan} from '../../../../src/model/fast';
 import type {Language} from '../../../../src/model/fields';
 import {
   DAY_TIMES,
@@ -20,12 +21,8 @@ interface Wording {
 }
 
 const FRIDAY = 5;
-const RAMADAN = 9;
 /** Past this many letters, a zone's list of districts is set smaller. */
 const LONG_NAME = 90;
-
-const isFast = (day: PrayerDay): boolean =>
-  partsOf(day.hijri).month === RAMADAN;
 
 /** The name in a date such as "7 Kha" or "28 Rejab 1448". */
 const nameIn = (date: string): string => date.split(' ')[1];
@@ -50,7 +47,7 @@ function row(day: PrayerDay, columns: DayTime[], text: DateText): Markup {
   const times = columns.map(name => {
     const time = day[name];
     const digits = time ? text.digits(time) : '–';
-    const marked = isFast(day) && (name === 'imsak' || name === 'maghrib');
+    const marked = isRamadan(day) && (name === 'imsak' || name === 'maghrib');
     const cell = marked ? html`<mark>${digits}</mark>` : digits;
     return html`<td class="time">${cell}</td>`;
   });
@@ -97,7 +94,7 @@ function section(
     </table>
     <footer>
       <div>
-        ${days.some(isFast) && html`<p><mark>${words.fast}</mark></p>`}
+        ${days.some(isRamadan) && html`<p><mark>${words.fast}</mark></p>`}
         <p>${words.clockNote}</p>
         <p>${words.moonNote}</p>
       </div>
