@@ -72,7 +72,10 @@ export function findersOf({typed, isOpen}: QueryWord): WordFinders {
 
   const [start] = readings;
   const longer = [
-    {...formsOf(start)[0], after: ''},
+    ...spellingsOf(start, typed).map(core => ({
+      ...formsOf(core)[0],
+      after: '',
+    })),
     ...synonymForms(
       synonym =>
         start.length > 5 && synonym !== start && synonym.startsWith(start),

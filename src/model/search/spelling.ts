@@ -20,7 +20,7 @@ const CHANGES: Change[] = [
   [/^syo/, 'so'], // sholat
   [/dz|zh/, 'z'], // dzikir
   [/(?<=[aiu])th/, 's'], // kauthar
-  [/([abdfjklmnrstwyz])\1(?=.)/g, '$1'], // tayammum
+  [/([abdfjklmnrstwyz])\1/g, '$1'], // tayammum
   [/(?<=.{4}|sun)ah$/, 'at'], // ibadah, ibadat
   [/(?<=.{4}|sun)at$/, 'ah'],
   [/(?<=^.?[ai])k(?=[dlmnrtwz]...)/, ''], // iktikaf, i'tikaf
@@ -41,7 +41,7 @@ export function spellingsOf(root: string, typed: string): string[] {
   for (const [from, to] of changes) {
     [...spellings].forEach(known => spellings.add(known.replace(from, to)));
   }
-  return [...spellings];
+  return [...spellings].filter(word => word === root || word.length > 2);
 }
 
 const NEAR_VOWELS: Record<string, string> = {

@@ -15,7 +15,7 @@ export const FILLER_WORDS = wordsIn(`
 
 /** Words that only look affixed: masalah is not masa with -lah. */
 export const UNAFFIXED_WORDS = wordsIn(`
-  belang berapa berhala berita dinding kecuali kelapa keluar kemas kepala
+  belang berapa berhala berikan berita kecuali kelapa keluar kemas kepala
   makalah masalah memang menang menantu mengada mengadakan mereka pening penting
   perang perkara perlahan pertama selama sekali sekarang tangan terang
 `);
