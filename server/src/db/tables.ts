@@ -24,7 +24,7 @@ export type Collections = {
   };
 export type Collection = keyof Collections;
 
-export interface Publication {
+interface Publication {
   id: number;
   published_at: Date;
   editor: string;

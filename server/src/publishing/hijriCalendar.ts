@@ -4,8 +4,8 @@ import {
   partsOf,
   type IsoDate,
 } from '../../../src/model/calendar';
+import {groupBy} from '../../../src/model/lists';
 import type {PrayerDay} from '../../../src/model/prayerDay';
-import {groupBy} from './groupBy';
 import {dateText} from './wording';
 
 /** `1448-10` */
@@ -42,7 +42,7 @@ export function hijriFollows(earlier: Dated, later: Dated): boolean {
 
 /** Dates on which the zones do not all have the same Hijri date. */
 export const disputedDates = (days: Iterable<Dated>): IsoDate[] =>
-  [...groupBy(days, day => day.date)]
+  [...groupBy([...days], day => day.date)]
     .filter(([, alike]) => alike.some(day => day.hijri !== alike[0].hijri))
     .map(([date]) => date)
     .sort();

@@ -1,4 +1,4 @@
-import {groupBy} from './groupBy';
+import {groupBy} from '../../../src/model/lists';
 import {counted, runsOf, span} from './wording';
 
 export interface Place {

@@ -1,7 +1,7 @@
 import {sql} from 'kysely';
+import {groupBy} from '../../../src/model/lists';
 import type {Collection, Database} from '../db/tables';
 import {Draft, type Change, type Desk} from './draft';
-import {groupBy} from './groupBy';
 import {summaryOf} from './report';
 import {figure} from './wording';
 

@@ -1,6 +1,6 @@
+import {groupBy} from '../../../src/model/lists';
 import type {Collection} from '../db/tables';
 import {changedFields, type Change, type Draft, type Fields} from './draft';
-import {groupBy} from './groupBy';
 import {problemLines} from './problems';
 import {counted, dateSpans, figure, listed, quoted} from './wording';
 
@@ -45,7 +45,7 @@ function zonesAndDays(changes: Change[]): string[] {
     changes.map(change => change.key.split('/')),
     ([code]) => code,
   );
-  const alike = groupBy(zones, ([, keys]) =>
+  const alike = groupBy([...zones], ([, keys]) =>
     keys
       .map(([, date]) => date)
       .sort()

@@ -1,6 +1,5 @@
 import {userInfo} from 'node:os';
 import {CommanderError} from 'commander';
-import {DatabaseError} from 'pg';
 import {ConfigError, readStorageConfig} from '../config';
 import {migrate, openDatabase} from '../db';
 import type {Database} from '../db/tables';
@@ -28,10 +27,9 @@ function explain(error: unknown): string {
   if (error instanceof Refusal || error instanceof ConfigError) {
     return error.message;
   }
-  const {message, stack, syscall} = error as NodeJS.ErrnoException;
-  const isOutside = syscall || error instanceof DatabaseError;
+  const {message, stack} = error as Error;
   return (
-    `The command stopped: ${isOutside ? message : stack}\n` +
+    `The command stopped: ${error instanceof TypeError ? stack : message}\n` +
     'Nothing is half published. The history shows whether it went through.'
   );
 }

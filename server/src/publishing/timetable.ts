@@ -1,9 +1,9 @@
+import {groupBy} from '../../../src/model/lists';
 import type {PrayerDay} from '../../../src/model/prayerDay';
 import {isInForce, lifeKey, type Zone} from '../../../src/model/zone';
 import type {TownRecord} from '../source';
 import {closeLives} from '../zoneLives';
 import type {Draft} from './draft';
-import {groupBy} from './groupBy';
 
 /** The lives of each zone code, each with its last day where it has one. */
 export type Lives = Map<string, Zone[]>;
@@ -24,7 +24,7 @@ export const inDateOrder = (days: PrayerDay[]): PrayerDay[] =>
 
 /** Each zone code's days, in date order. */
 export function byZone(days: Iterable<PrayerDay>): Map<string, PrayerDay[]> {
-  const zones = groupBy(days, day => day.zoneCode);
+  const zones = groupBy([...days], day => day.zoneCode);
   zones.forEach(inDateOrder);
   return zones;
 }

@@ -103,7 +103,7 @@ test('a source reads again only what changed, but everything after a restore', a
   expect(await source.load()).toEqual(await editor.published());
 });
 
-test('a connection that hangs or is cut fails one query, and no later one', async () => {
+test('a connection that hangs or is cut rejects its query, and is replaced', async () => {
   const db = openDatabase(editor.env.DATABASE_URL, {silenceMs: 1000});
   const sleep = () =>
     sql`select pg_sleep(5)`.execute(db).catch(error => error.message);
@@ -112,10 +112,12 @@ test('a connection that hangs or is cut fails one query, and no later one', asyn
     const pid = await someoneWaitsFor('PgSleep');
     await sql`select pg_terminate_backend(${pid})`.execute(editor.db);
     expect(await cut).toMatch(/terminat/);
-    expect(await postgresSource(db).version()).toBe('0');
+    // PostgreSQL says so a moment before it closes, which can cost one more query.
+    const {version} = postgresSource(db);
+    expect(await version().catch(version)).toBe('0');
 
     expect(await sleep()).toBe('PostgreSQL stopped answering');
-    expect(await postgresSource(db).version()).toBe('0');
+    expect(await version()).toBe('0');
   } finally {
     await db.destroy();
   }

@@ -1,4 +1,5 @@
 import {setUpEditor} from '../../support/database';
+import {day as seventhOfJanuary} from '../http/records';
 import {
   daysOf,
   JOHOR_BAHRU,
@@ -14,18 +15,7 @@ const edited = (at: number, fields: object) =>
   week.map((day, index) => (index === at ? {...day, ...fields} : day));
 const publishedDays = async () => (await editor.published()).prayerDays;
 
-const SEVENTH = {
-  zoneCode: 'WLY01',
-  date: '2027-01-07',
-  hijri: '1448-07-28',
-  imsak: '05:57',
-  subuh: '06:07',
-  syuruk: '07:20',
-  zohor: '13:22',
-  asar: '16:45',
-  maghrib: '19:19',
-  isyak: '20:34',
-};
+const SEVENTH = seventhOfJanuary();
 const ESOLAT_EXPORT = `Tarikh Miladi,Tarikh Hijri,Hari,Imsak,Subuh,Syuruk,Zohor,Asar,Maghrib,Isyak
 07-Jan-2027,28-Rej-1448,Khamis,5:57 am,6:07 am,7:20 am,1:22 pm,4:45 pm,7:19 pm,8:34 pm`;
 

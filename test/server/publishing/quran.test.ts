@@ -1,4 +1,4 @@
-import {tanzilXml} from '../../../bench/importsTanzil';
+import {tanzilXml} from '../../../dev/samples/tanzilXml';
 import {packagedQuran} from '../../../dev/samples/quran';
 import {setUpEditor} from '../../support/database';
 

@@ -97,6 +97,16 @@ test('a code reused with no validFrom is refused', async () => {
   );
 });
 
+test("a validFrom filled down the whole sheet does not recall the country's times", async () => {
+  await editor.imports('zones', [KUALA_LUMPUR]);
+  expect(
+    await editor.cannotImport('zones', [
+      SIBU,
+      {...KUALA_LUMPUR, validFrom: '2027-01-01'},
+    ]),
+  ).toContain('row 2: WLY01 is published already');
+});
+
 test('a retired code takes no later days, and stays retired when a file has no validTo column', async () => {
   await editor.imports('zones', [{...KUALA_LUMPUR, validTo: '2027-01-31'}]);
   expect(await editor.imports('zones', [KUALA_LUMPUR])).toMatch(

@@ -19,6 +19,8 @@ import {Refusal} from '../problems';
 import {tableFile} from '../table/writeTable';
 import {counted} from '../wording';
 
+const MANY_ROWS = 5_000;
+
 interface Sheet {
   fields: string[];
   records: Fields[];
@@ -47,7 +49,7 @@ async function sheetOf(db: Database, kind: TableKind): Promise<Sheet> {
 
 /** Writes a sheet, and beside it a folder with the media that it names. */
 export async function exportSheet(
-  {db, mediaDir}: Desk,
+  {db, mediaDir, progress}: Desk,
   kind: TableKind,
   file: string,
   {lang, overwrite}: {lang?: Language; overwrite?: boolean},
@@ -76,6 +78,9 @@ export async function exportSheet(
     }
   }
 
+  if (records.length > MANY_ROWS || media.size > 0) {
+    progress(`Writing ${kind}`);
+  }
   const contents = await tableFile(file, fields, records);
   await mkdir(dir, {recursive: true});
   for (const name of media) {

@@ -1,9 +1,9 @@
 import {sql} from 'kysely';
+import {groupBy} from '../../../../src/model/lists';
 import type {PrayerDay} from '../../../../src/model/prayerDay';
 import type {Collection, Collections, Database} from '../../db/tables';
 import {checkConsistency} from '../consistency';
 import {isSame, type Change, type Draft} from '../draft';
-import {groupBy} from '../groupBy';
 import {disputedDates, followSetMonths} from '../hijriCalendar';
 import {Refusal} from '../problems';
 import {byZone} from '../timetable';

@@ -5,12 +5,12 @@ import {
   type IsoDate,
 } from '../../../../src/model/calendar';
 import {CONTENT_KINDS} from '../../../../src/model/content';
+import {groupBy} from '../../../../src/model/lists';
 import {isInForce, type Zone} from '../../../../src/model/zone';
 import {contentKinds} from '../../contentKinds';
 import type {Published} from '../../source';
 import {closeLives} from '../../zoneLives';
 import type {Fields} from '../draft';
-import {groupBy} from '../groupBy';
 import {disputedDates} from '../hijriCalendar';
 import {paragraphs} from '../report';
 import {byZone} from '../timetable';

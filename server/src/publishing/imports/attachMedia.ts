@@ -1,6 +1,6 @@
+import {groupBy} from '../../../../src/model/lists';
 import type {KindRules} from '../../contentKinds';
 import type {Draft, Fields} from '../draft';
-import {groupBy} from '../groupBy';
 import {Refusal} from '../problems';
 import {placeOf, type Row} from '../table/readTable';
 import {figure, quoted} from '../wording';

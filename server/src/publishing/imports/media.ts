@@ -14,7 +14,7 @@ const SMALL_PIXELS = 480;
 /** What both Android and iOS can show or play. */
 const FORMATS: Record<MediaType, string[]> = {
   picture: ['jpg', 'png', 'webp', 'gif'],
-  video: ['mp4', 'webm'],
+  video: ['mp4'],
   audio: ['mp3', 'm4a', 'aac', 'wav'],
   PDF: ['pdf'],
 };

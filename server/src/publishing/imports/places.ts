@@ -1,5 +1,5 @@
 import {distanceBetween} from '../../../../src/model/geo';
-import {centreOf, lifeKey} from '../../../../src/model/zone';
+import {centreOf, lifeKey, type Zone} from '../../../../src/model/zone';
 import type {Draft} from '../draft';
 import {layouts} from '../layouts';
 import {byKey, placeOf, readTable} from '../table/readTable';
@@ -10,6 +10,28 @@ import {unifySpelling} from './spelling';
 
 /** About a minute of sun. A centre that moves further is another place. */
 const MOST_CENTRE_MOVE_KM = 25;
+
+/** Catches a `validFrom` that was left out, or filled in, by mistake. */
+function doubtAbout(
+  zone: Zone,
+  published: Map<string, Zone>,
+): string | undefined {
+  const kmFrom = (other: Zone): number =>
+    distanceBetween(centreOf(other), centreOf(zone)) / 1000;
+  const before = published.get(lifeKey(zone));
+  if (before && kmFrom(before) > MOST_CENTRE_MOVE_KM) {
+    return `${zone.code}'s centre moves ${Math.round(kmFrom(before))} km. If the code now means another place, give the day of the change as validFrom.`;
+  }
+  const twin = [...published.values()].find(
+    other =>
+      other.code === zone.code &&
+      other.name === zone.name &&
+      kmFrom(other) === 0,
+  );
+  if (twin && !before) {
+    return `${lifeText(twin)} is published already. Another validFrom would make it a new zone, with its own times and towns.`;
+  }
+}
 
 export async function importZones(
   draft: Draft,
@@ -23,20 +45,15 @@ export async function importZones(
   for (const [key, row] of keyed) {
     const before = published.get(key);
     const zone = {...before, ...row.record};
-    const movedKm =
-      distanceBetween(centreOf(before ?? zone), centreOf(zone)) / 1000;
+    const doubt = doubtAbout(zone, published);
     if (zone.validFrom && zone.validTo && zone.validTo < zone.validFrom) {
       draft.problems.push({
         ...placeOf(row, 'validTo'),
         message: `${lifeText(zone)} ends before it begins.`,
       });
-    } else if (movedKm > MOST_CENTRE_MOVE_KM && !accept.includes(zone.code)) {
-      draft.problems.push({
-        ...placeOf(row),
-        message:
-          `${zone.code}'s centre moves ${Math.round(movedKm)} km. If the code now means another place, ` +
-          `give the day of the change as validFrom. If this corrects its centre, add --accept ${zone.code}.`,
-      });
+    } else if (doubt && !accept.includes(zone.code)) {
+      const message = `${doubt} If the row is right, add --accept ${zone.code}.`;
+      draft.problems.push({...placeOf(row), message});
     } else {
       draft.change('zones', key, before, zone);
     }

@@ -1,7 +1,7 @@
 import type {IsoDate} from '../../../../src/model/calendar';
+import {groupBy} from '../../../../src/model/lists';
 import type {PrayerDay} from '../../../../src/model/prayerDay';
 import type {Draft} from '../draft';
-import {groupBy} from '../groupBy';
 import {followSetMonths} from '../hijriCalendar';
 import {layouts} from '../layouts';
 import {problemLines, type Problem} from '../problems';

@@ -118,7 +118,10 @@ function readEdition(
   }
   // Tanzil's terms ask for its name and its address wherever the text is shown.
   const title = stated('(Tanzil Quran Text.*)');
-  return {credit: title && `${title}, tanzil.net`, surahs};
+  return {
+    credit: title ? `${title}, tanzil.net` : stated('Source:(.+)'),
+    surahs,
+  };
 }
 
 export async function importQuran(

@@ -1,5 +1,5 @@
+import {groupBy} from '../../../../src/model/lists';
 import type {Fields} from '../draft';
-import {groupBy} from '../groupBy';
 import type {Row} from '../table/readTable';
 
 /**

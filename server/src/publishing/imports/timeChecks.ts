@@ -8,20 +8,20 @@ import {
   monthOf,
   type IsoDate,
 } from '../../../../src/model/calendar';
+import {groupBy} from '../../../../src/model/lists';
 import {
   DAY_TIMES,
   type DayTime,
   type PrayerDay,
 } from '../../../../src/model/prayerDay';
 import type {Zone} from '../../../../src/model/zone';
-import {groupBy} from '../groupBy';
 import {hijriFollows} from '../hijriCalendar';
 import {counted, dateText} from '../wording';
 
 const MOST_STEP_MINUTES = 2;
 const MOST_ZOHOR_LAG_MINUTES = 7;
 
-export interface Fault {
+interface Fault {
   day: PrayerDay;
   field: DayTime | 'hijri';
   rule: 'order' | 'hijri' | 'step' | 'revision' | 'noon';
@@ -99,7 +99,7 @@ function hijriFaults(pair: Pair, isNew: IsNew): Fault[] {
 }
 
 /** Minutes from midnight in Malaysia to solar noon at a longitude. */
-export type SolarNoon = (date: IsoDate, lon: number) => number;
+type SolarNoon = (date: IsoDate, lon: number) => number;
 
 export function solarNoons(): SolarNoon {
   // Noon comes four minutes sooner a degree east, so one sum a day serves all.
