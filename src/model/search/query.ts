@@ -33,7 +33,7 @@ export function wordsOf(query: string): QueryWord[] {
   }));
 }
 
-/** What to look for in respelt text. Each of the first three finds more. */
+/** What to look for in respelt text. Each finds more than the one before. */
 export interface WordFinders {
   /** The word as it was typed. */
   exact: Finder[];
@@ -41,7 +41,7 @@ export interface WordFinders {
   sameRoot: Finder[];
   /** Its synonyms too. */
   related: Finder[];
-  /** The words that it may become, while it is still being typed. */
+  /** What it may become too, if it is still being typed. */
   longer: Finder[];
 }
 
@@ -57,7 +57,7 @@ export function findersOf({typed, isOpen}: QueryWord): WordFinders {
     // Arabic joins its article, particles and pronouns to the word.
     const core = typed.replace(/^ال(?=...)/, '');
     const exact = findersFor([{before: '', core, after: ''}]);
-    return {exact, sameRoot: exact, related: exact, longer: []};
+    return {exact, sameRoot: exact, related: exact, longer: exact};
   }
 
   const readings = readingsOf(typed);
@@ -69,6 +69,7 @@ export function findersOf({typed, isOpen}: QueryWord): WordFinders {
   const synonyms = synonymForms(
     synonym => readings.includes(synonym) || roots.includes(synonym),
   );
+  const related = [...sameRoot, ...synonyms];
 
   const [start] = readings;
   const longer = [
@@ -85,7 +86,7 @@ export function findersOf({typed, isOpen}: QueryWord): WordFinders {
   return {
     exact: findersFor(exact),
     sameRoot: findersFor(sameRoot),
-    related: findersFor([...sameRoot, ...synonyms]),
-    longer: isOpen ? findersFor(longer) : [],
+    related: findersFor(related),
+    longer: isOpen ? findersFor([...related, ...longer]) : [],
   };
 }

@@ -9,8 +9,8 @@ export interface TextSearch<T> {
 }
 
 // In a long question, later words are sought only in titles and openings.
-const WORDS_SOUGHT_EVERYWHERE = 5;
-const OPENING_LENGTH = 1_000;
+const WORDS_SOUGHT_EVERYWHERE = 4;
+const OPENING_LENGTH = 600;
 const REMEMBERED_WORDS = 200;
 
 const LEAST_SHARE_OF_QUERY = 0.3;

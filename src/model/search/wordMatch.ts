@@ -35,29 +35,37 @@ function strengthsOf(texts: Texts[], word: QueryWord): number[] {
     has(title, related) &&
     0.7 + 0.25 * has(title, sameRoot) + 0.1 * has(title, exact);
   const inTitles = (shareOf: (title: string) => number): number[] =>
-    texts.map(({title}) => shareOf(title) * titleStrength(title));
-  const inBodies = (finders: Finder[]): number[] =>
-    texts.map(({body}) =>
-      bodyStrength(body, countIn(body, finders, MOST_MENTIONS)),
+    texts.map(({title}) => {
+      const share = shareOf(title);
+      return share && share * titleStrength(title);
+    });
+  const inBodies = (finders: Finder[], among?: number[]): number[] =>
+    texts.map(({body}, index) =>
+      among?.[index] === 0
+        ? 0
+        : bodyStrength(body, countIn(body, finders, MOST_MENTIONS)),
     );
 
   const whole = inTitles(closeness);
-  const begun = inTitles(title => HALF_TYPED_SHARE * has(title, longer));
+  const begun = word.isOpen
+    ? inTitles(title => HALF_TYPED_SHARE * has(title, longer))
+    : whole;
   // The first letters of a word are all over the bodies, and mean nothing.
-  const isBarelyBegun =
+  if (
     /^[a-z]{1,2}$/.test(typed) ||
-    (typed.length === 3 && isFound(begun) && !isFound(whole));
-  const mentioned = inBodies(isBarelyBegun ? [] : related);
-  const strengths = whole.map((inTitle, index) =>
-    Math.max(inTitle + mentioned[index], begun[index]),
-  );
-  if (isFound(strengths) || isBarelyBegun) {
-    return strengths;
+    (typed.length === 3 && isFound(begun) && !isFound(whole))
+  ) {
+    return whole.map((strength, index) => strength || begun[index]);
   }
 
-  const begunInBodies = inBodies(longer);
-  if (isFound(begunInBodies) || !/^[a-z']{5,}$/.test(typed)) {
-    return begunInBodies;
+  const begunInBodies =
+    word.isOpen && !isFound(begun) ? inBodies(longer) : undefined;
+  const strengths = inBodies(related, begunInBodies).map((inBody, index) =>
+    Math.max(whole[index] + inBody, begun[index]),
+  );
+  const found = [strengths, begunInBodies ?? []].find(isFound);
+  if (found || !/^[a-z']{5,}$/.test(typed)) {
+    return found ?? strengths;
   }
   const byEar = new RegExp(`\\b${patternByEar(respell(typed))}\\b`);
   return inTitles(title => Number(byEar.test(title)));
