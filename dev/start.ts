@@ -25,6 +25,11 @@ async function start(): Promise<void> {
   console.log(
     `It reads ${standIn ? 'the stand-in service' : 'the service'} at ${url}`,
   );
+  if (standIn && !url.endsWith(`:${STAND_IN_PORT}`)) {
+    console.log(
+      `Port ${STAND_IN_PORT} is taken, so a debug build on a phone will not find it.`,
+    );
+  }
 }
 
 start().catch((error: Error) => {

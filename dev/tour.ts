@@ -28,6 +28,9 @@ export function tourOf(page: Page, language: Language): Stop[] {
       await button(words.common.back).click();
     }
   };
+  // A second walk finds the book downloaded and the bookmark set.
+  const pressIfThere = async (name: string): Promise<unknown> =>
+    (await button(name).isVisible()) && button(name).click();
   const tile = (
     name: keyof typeof words.section,
     depth: number,
@@ -71,13 +74,16 @@ export function tourOf(page: Page, language: Language): Stop[] {
     {name: 'Book', door: firstRow, sign: bookmark},
     {
       name: 'Reader',
-      before: () => button(words.downloads.start).click(),
+      before: () => pressIfThere(words.downloads.start),
       door: button(words.common.open),
       sign: page.frameLocator('iframe').locator('canvas').first(),
     },
     tile('Questions', 3),
     {name: 'Answer', door: firstRow, sign: bookmark},
-    {...tile('Glossary', 2), before: () => bookmark.click().then(back(2))},
+    {
+      ...tile('Glossary', 2),
+      before: () => pressIfThere(words.bookmarks.add).then(back(2)),
+    },
     {name: 'Term', door: firstRow, sign: heading(words.glossary.sign)},
     tile('Supplications', 2),
     {name: 'Supplication', door: firstRow, sign: bookmark},

@@ -18,7 +18,7 @@ export const browserServices = (baseUrl: string): Services => ({
   locator,
   compass,
   notifier: createNotifier(),
-  audio: createAudioEngine(),
+  audio: createAudioEngine(baseUrl),
   files,
   haptics,
   links,

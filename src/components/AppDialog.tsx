@@ -1,11 +1,12 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
-import {Modal, Portal} from 'react-native-paper';
+import {Modal} from 'react-native-paper';
 import {themed} from '../contexts/ThemeContext';
 import {radii, spacing} from '../utils/theme';
 import {AppText} from './AppText';
 import {Button} from './Button';
+import {DialogPortal} from './DialogHost';
 import {layout, Row} from './Layout';
 
 interface Props {
@@ -30,7 +31,7 @@ export function AppDialog({
   const {t} = useTranslation();
   const styles = useStyles();
   return (
-    <Portal>
+    <DialogPortal>
       <Modal
         visible
         onDismiss={onClose}
@@ -63,7 +64,7 @@ export function AppDialog({
           </Row>
         </ScrollView>
       </Modal>
-    </Portal>
+    </DialogPortal>
   );
 }
 

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {themed} from '../contexts/ThemeContext';
+import {themed, useTheme} from '../contexts/ThemeContext';
 import {radii, spacing} from '../utils/theme';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
@@ -9,6 +9,9 @@ import {layout} from './Layout';
 /** A pale green square that holds an icon or a number. */
 export function Badge({of}: {of: IconName | number}): ReactNode {
   const styles = useStyles();
+  if (useTheme().isCramped && typeof of !== 'number') {
+    return null;
+  }
   return (
     <View style={[layout.centre, styles.badge]}>
       {typeof of === 'number' ? (

@@ -64,6 +64,7 @@ export function Chips<T>({
 const useStyles = themed(colors =>
   StyleSheet.create({
     chip: {
+      minWidth: 52,
       paddingHorizontal: spacing.md,
       borderRadius: radii.pill,
       backgroundColor: colors.control,

@@ -8,7 +8,7 @@ import {Page} from './Page';
 interface Props<T> {
   result: ListResult<T>;
   /** What it means when the service has answered and there are no items. */
-  whenEmpty?: 'empty' | 'gone';
+  whenEmpty?: 'empty' | 'gone' | 'noVerses';
 }
 
 export function MissingContent({

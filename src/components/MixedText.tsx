@@ -17,7 +17,7 @@ export function MixedText({paragraph}: {paragraph: string}): ReactNode {
   }
   const isArabic = readsRightToLeft(runs);
   const leading = {
-    lineHeight: typeAt('arabicInline', scale * (isArabic ? 1.15 : 0.85))
+    lineHeight: typeAt('arabicInline', scale * (isArabic ? 1.15 : 0.73))
       .lineHeight,
   };
   return (

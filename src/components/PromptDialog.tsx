@@ -63,7 +63,8 @@ export function PromptDialog<T>({
           selectTextOnFocus
           allowFontScaling={false}
           inputMode={inputMode}
-          value={typed}
+          // A portal renders a beat late, so a controlled field's cursor would jump.
+          defaultValue={initial}
           error={isRefused}
           onChangeText={setTyped}
           onSubmitEditing={submit}

@@ -71,9 +71,9 @@ export function Screen({
             variant="title"
             tone="title"
             centred
-            maxScale={width / 250}
+            maxScale={width / 320}
             numberOfLines={2}
-            style={layout.fill}>
+            style={styles.title}>
             {title}
           </AppText>
           <Row style={styles.side}>{actions}</Row>
@@ -90,6 +90,7 @@ const useStyles = themed(colors =>
     screen: {flex: 1, backgroundColor: colors.background},
     rule: {borderBottomWidth: 1, borderBottomColor: colors.divider},
     header: {minHeight: 64, paddingHorizontal: 12, paddingVertical: spacing.xs},
+    title: {flex: 1, minWidth: 0},
     side: {minWidth: TOUCH_SIZE},
   }),
 );

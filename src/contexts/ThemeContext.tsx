@@ -14,6 +14,7 @@ import {requiredContext} from './requiredContext';
 import {useSettings} from './SettingsContext';
 
 const LARGEST_SCALE = 2;
+const CRAMPED_WIDTH = 250;
 
 interface Theme {
   colors: Palette;
@@ -22,6 +23,8 @@ interface Theme {
   scale: number;
   /** The width that content has. */
   width: number;
+  /** Large text on a narrow phone: ornaments give their room to the words. */
+  isCramped: boolean;
   reducesMotion: boolean;
 }
 
@@ -43,6 +46,7 @@ export function ThemeProvider({children}: PropsWithChildren): ReactNode {
       isDark: scheme === 'dark',
       scale,
       width,
+      isCramped: width / scale < CRAMPED_WIDTH,
       reducesMotion,
     }),
     [scheme, scale, width, reducesMotion],

@@ -24,7 +24,8 @@ export function useZones(from?: IsoDate): KnownZones {
   const lists = useStore(useCore().zones.lists);
   const today = useToday();
   const date = from && from > today ? from : today;
-  return useMemo(() => zonesOn(lists, date), [lists, date]);
+  const places = usePlaces();
+  return useMemo(() => zonesOn(lists, places, date), [lists, places, date]);
 }
 
 /** Saves a place from now on, or as the successor to a zone that ends. */

@@ -1,4 +1,6 @@
 import type {Book, GlossaryTerm, QA, Supplication} from './content';
+import {hasArabic, runsOf} from './paragraphs';
+import {excerpt} from './search/textSearch';
 
 /** The kinds that are searched by their words. */
 export type Readable = QA | Supplication | Book | GlossaryTerm;
@@ -21,6 +23,16 @@ export function textOf(item: Readable): {title: string; body: string} {
 }
 
 export const titleOf = (item: Readable): string => textOf(item).title;
+
+/** A passage for a list. Arabic needs more room than a row has, unless it was sought. */
+export function glimpseOf(item: Readable, query: string): string {
+  if ('translation' in item) {
+    return item.translation;
+  }
+  return runsOf(excerpt(textOf(item).body, query))
+    .map(run => (run.isArabic && !hasArabic(query) ? '…' : run.text))
+    .join('');
+}
 
 /** 840 kB, or 12.5 MB. */
 export const sizeText = (bytes: number): string =>

@@ -4,23 +4,31 @@ import type {Town} from './zone';
 
 export const PIN_RADIUS = 13;
 export const LABEL_SIZE = 11;
-const MAX_PINS = 20;
+const MAX_PINS = 12;
+/** How far a pin may stand from its mosque, and how far round from due outward. */
+const NUDGES = [0, 18, 32, 46, 60].flatMap(length =>
+  [0, 0.5, -0.5, 1, -1, 1.5, -1.5].map(turn => ({length, turn})),
+);
+/** The bottom right corner is kept for the map's credit. */
+const CREDIT = {halfWidth: 104, halfHeight: 20};
 const MAX_TOWN_LABELS = 6;
 
-export interface Marker extends Point {
+interface Pin extends Point {
   /** The mosque's place in the list, from 0. */
   index: number;
+  /** Where the mosque is, which a crowded pin stands a little way from. */
+  spot: Point;
 }
 
-export interface Label extends Point {
+interface Label extends Point {
   text: string;
 }
 
-export interface MapLayout {
-  /** Numbered as in the list. None covers another. */
-  pins: Marker[];
-  /** The mosques with no room for a number. */
-  dots: Marker[];
+interface MapLayout {
+  /** The nearest mosques, numbered as in the list. None covers another. */
+  pins: Pin[];
+  /** Every mosque. */
+  dots: Point[];
   /** Radii, in points. */
   rings: number[];
   labels: Label[];
@@ -49,7 +57,10 @@ export function layOutMap(
   ringsM: number[],
 ): MapLayout {
   const middle = project(viewport, viewport.centre);
-  const taken: Box[] = [];
+  const taken: Box[] = [
+    {...middle, halfWidth: 7, halfHeight: 7},
+    {x: viewport.width, y: viewport.height, ...CREDIT},
+  ];
   const claim = (
     {x, y}: Point,
     halfWidth: number,
@@ -71,13 +82,14 @@ export function layOutMap(
   const fits = (label: Label): boolean =>
     claim(label, label.text.length * LABEL_SIZE * 0.33, LABEL_SIZE * 0.7);
 
-  const pins: Marker[] = [];
-  const dots: Marker[] = [];
-  mosques.forEach((mosque, index) => {
-    const marker = {...project(viewport, mosque), index};
-    const hasRoom =
-      pins.length < MAX_PINS && claim(marker, PIN_RADIUS, PIN_RADIUS);
-    (hasRoom ? pins : dots).push(marker);
+  const dots = mosques.map(mosque => project(viewport, mosque));
+  const pins = dots.slice(0, MAX_PINS).flatMap((spot, index) => {
+    const outward = Math.atan2(spot.y - middle.y, spot.x - middle.x);
+    const place = NUDGES.map(({length, turn}) => ({
+      x: spot.x + length * Math.cos(outward + turn),
+      y: spot.y + length * Math.sin(outward + turn),
+    })).find(point => claim(point, PIN_RADIUS, PIN_RADIUS));
+    return place ? [{...place, index, spot}] : [];
   });
 
   const rings = ringsM.map(metres => metres / viewport.metresPerPoint);
@@ -91,7 +103,7 @@ export function layOutMap(
     // Above the spot, which is the user's own marker when searching from a town.
     return {text: town.name, x, y: y - 22};
   });
-  taken.push({...middle, halfWidth: PIN_RADIUS, halfHeight: PIN_RADIUS});
+
   const labels = [
     ...ringLabels.filter(fits),
     ...townLabels.filter(fits).slice(0, MAX_TOWN_LABELS),

@@ -3,10 +3,12 @@ const ARABIC =
 /** From one Arabic letter to the last before any Latin one. */
 const ARABIC_RUN = new RegExp(`([${ARABIC}](?:[^A-Za-z]*[${ARABIC}])?)`);
 
-export interface Run {
+interface Run {
   text: string;
   isArabic: boolean;
 }
+
+export const hasArabic = (text: string): boolean => ARABIC_RUN.test(text);
 
 export const paragraphsOf = (text: string): string[] =>
   text

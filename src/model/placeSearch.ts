@@ -43,6 +43,8 @@ const usual = (word: string): string[] => (USUAL.get(word) ?? word).split(' ');
 
 const wordsOf = (text: string): string[] =>
   fold(text)
+    // "K.L." is KL.
+    .replace(/\b([a-z])\.([a-z])\b/, '$1$2')
     // "sgr 3" and "SGR-03" are both the code SGR03.
     .replace(
       /\b([a-z]{3})[ -]?(\d\d?)\b/,

@@ -1,7 +1,7 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {useMemo, type ReactNode} from 'react';
-import {KeyboardAvoidingView, Platform, StatusBar, View} from 'react-native';
-import {Portal} from 'react-native-paper';
+import {KeyboardAvoidingView, Platform, StatusBar} from 'react-native';
+import {DialogHost} from '../components/DialogHost';
 import {layout} from '../components/Layout';
 import {ToastBar} from '../components/ToastBar';
 import {useTheme} from '../contexts/ThemeContext';
@@ -24,15 +24,12 @@ export function AppNavigator(): ReactNode {
       enabled={Platform.OS === 'ios'}
       style={[layout.fill, {backgroundColor: colors.background}]}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-      {/* Dialogs are hosted here: above the keyboard, and within every provider. */}
-      <View style={layout.fill}>
-        <Portal.Host>
-          <NavigationContainer theme={theme} documentTitle={{enabled: false}}>
-            <StackNavigator />
-          </NavigationContainer>
-          <ToastBar />
-        </Portal.Host>
-      </View>
+      <DialogHost>
+        <NavigationContainer theme={theme} documentTitle={{enabled: false}}>
+          <StackNavigator />
+        </NavigationContainer>
+        <ToastBar />
+      </DialogHost>
     </KeyboardAvoidingView>
   );
 }

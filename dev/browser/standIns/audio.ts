@@ -16,7 +16,7 @@ const REMOTES = {
 } as const;
 
 /** An audio element, with the browser's media keys for a lock screen. */
-export function createAudioEngine(): AudioEngine {
+export function createAudioEngine(serviceUrl: string): AudioEngine {
   const audio = document.body.appendChild(new Audio());
   const listeners = new Set<(event: AudioEvent) => void>();
   const emit = (event: AudioEvent): void =>
@@ -45,6 +45,8 @@ export function createAudioEngine(): AudioEngine {
   return {
     start({uri, title, artist}) {
       navigator.mediaSession.metadata = new MediaMetadata({title, artist});
+      // Keeps the browser's cookies back. Another host's stream may not allow it.
+      audio.crossOrigin = uri.startsWith(serviceUrl) ? 'anonymous' : null;
       audio.src = uri;
       return play();
     },

@@ -24,7 +24,7 @@ export const OVERLAP = 56;
 
 export function HomeHeader(): ReactNode {
   const {t} = useTranslation();
-  const {colors} = useTheme();
+  const {colors, isCramped} = useTheme();
   const navigation = useNavigation();
   const text = useDateText();
   const today = useToday();
@@ -57,7 +57,7 @@ export function HomeHeader(): ReactNode {
         </Svg>
       </View>
       <View style={[layout.column, styles.content]}>
-        <View aria-hidden style={styles.artwork}>
+        <View aria-hidden style={[styles.artwork, isCramped && styles.faint]}>
           <Mosque width={156} height={110} />
         </View>
         <Row style={layout.apart}>
@@ -107,6 +107,7 @@ const styles = StyleSheet.create({
     paddingBottom: OVERLAP + spacing.lg,
   },
   artwork: {position: 'absolute', right: spacing.sm, bottom: OVERLAP - 6},
+  faint: {opacity: 0.35},
   place: {gap: 6},
   date: {marginTop: 12},
 });

@@ -1,7 +1,6 @@
 import {useMemo, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {textOf, type Readable} from '../../model/contentText';
-import {excerpt} from '../../model/search/textSearch';
+import {glimpseOf, titleOf, type Readable} from '../../model/contentText';
 import {spacing} from '../../utils/theme';
 import {AppText} from '../AppText';
 import {Card} from '../Card';
@@ -19,8 +18,7 @@ interface Props {
 
 /** A title with a glimpse of its text. */
 export function TextCard({item, tag, query = '', onPress}: Props): ReactNode {
-  const {title, body} = textOf(item);
-  const passage = useMemo(() => excerpt(body, query), [body, query]);
+  const passage = useMemo(() => glimpseOf(item, query), [item, query]);
   return (
     <Card onPress={onPress} style={styles.card}>
       {tag ? (
@@ -29,7 +27,7 @@ export function TextCard({item, tag, query = '', onPress}: Props): ReactNode {
         </AppText>
       ) : null}
       <AppText variant="strong" tone="title">
-        {title}
+        {titleOf(item)}
       </AppText>
       <AppText variant="detail" tone="muted" numberOfLines={2}>
         {passage}

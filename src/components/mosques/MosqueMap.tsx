@@ -118,6 +118,13 @@ export function MosqueMap({
             fill={colors.time}
             fillOpacity={0.18}
           />
+          <Path
+            d={pins
+              .map(({x, y, spot}) => `M${x} ${y}L${spot.x} ${spot.y}`)
+              .join('')}
+            stroke={colors.primary}
+            strokeWidth={1.5}
+          />
           {pins.map(({x, y, index}) => (
             <G key={index}>
               <Circle

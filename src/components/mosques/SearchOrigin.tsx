@@ -14,8 +14,8 @@ export function SearchOrigin({place}: {place?: Place}): ReactNode {
     place &&
     (place.town?.name ?? t('mosques.zoneCentre', {code: place.zone.code}));
   return (
-    <Row>
-      <AppText variant="detail" tone="muted" style={layout.fill}>
+    <Row wraps gap="xs" style={layout.apart}>
+      <AppText variant="detail" tone="muted" style={layout.shrink}>
         {origin ? t('mosques.fromPlace', {origin}) : t('mosques.fromPosition')}
       </AppText>
       <Touchable

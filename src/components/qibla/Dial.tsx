@@ -11,10 +11,19 @@ import {useTheme} from '../../contexts/ThemeContext';
 import {unwrap} from '../../model/qibla';
 import type {Store} from '../../services/store';
 import {spacing} from '../../utils/theme';
+import {AppText} from '../AppText';
 import {Icon} from '../Icon';
+import {layout} from '../Layout';
 import {DialFace} from './DialFace';
 
 const LARGEST = 330;
+/** Where each letter stands, across and down the dial. */
+const CARDINALS = [
+  ['n', '50%', '14%'],
+  ['e', '86%', '50%'],
+  ['s', '50%', '86%'],
+  ['w', '14%', '50%'],
+] as const;
 
 interface Props extends ComponentProps<typeof DialFace> {
   heading: Store<number>;
@@ -28,6 +37,10 @@ export function Dial({heading, isLive, ...face}: Props): ReactNode {
   const angle = useSharedValue(0);
   const turning = useAnimatedStyle(() => ({
     transform: [{rotate: `${-angle.get()}deg`}],
+  }));
+
+  const upright = useAnimatedStyle(() => ({
+    transform: [{rotate: `${angle.get()}deg`}],
   }));
 
   useEffect(() => {
@@ -53,6 +66,18 @@ export function Dial({heading, isLive, ...face}: Props): ReactNode {
       </View>
       <Animated.View style={[{width: size, height: size}, turning]}>
         <DialFace {...face} />
+        {CARDINALS.map(([point, left, top]) => (
+          <Animated.View
+            key={point}
+            style={[layout.centre, styles.letter, {left, top}, upright]}>
+            <AppText
+              variant="subtitle"
+              tone={point === 'n' ? 'error' : 'time'}
+              maxScale={1}>
+              {t(`direction.${point}`).charAt(0)}
+            </AppText>
+          </Animated.View>
+        ))}
       </Animated.View>
     </View>
   );
@@ -61,4 +86,5 @@ export function Dial({heading, isLive, ...face}: Props): ReactNode {
 const styles = StyleSheet.create({
   dial: {alignItems: 'center', overflow: 'hidden', pointerEvents: 'none'},
   hidden: {opacity: 0},
+  letter: {position: 'absolute', width: 24, height: 24, margin: -12},
 });

@@ -1,11 +1,8 @@
 import {memo, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
-import Svg, {Circle, G, Path, Rect, Text} from 'react-native-svg';
+import Svg, {Circle, G, Path, Rect} from 'react-native-svg';
 import {useTheme} from '../../contexts/ThemeContext';
 import {toRadians} from '../../model/geo';
 import {fonts} from '../../utils/typography';
-
-const CARDINALS = ['n', 'e', 's', 'w'] as const;
 
 /** Strokes that point away from the origin, every `step` degrees. */
 const rays = (step: number, from: number, to: number): string =>
@@ -20,12 +17,11 @@ interface Props {
   sunAzimuth?: number;
 }
 
-/** The dial with north at the top. */
+/** The dial with north at the top, but for its letters. */
 export const DialFace = memo(function DialFaceView({
   bearing,
   sunAzimuth,
 }: Props): ReactNode {
-  const {t} = useTranslation();
   const {colors} = useTheme();
   return (
     <Svg width="100%" height="100%" viewBox="-160 -160 320 320">
@@ -42,21 +38,9 @@ export const DialFace = memo(function DialFaceView({
         strokeWidth={2}
         strokeLinecap="round"
       />
-      {CARDINALS.map((point, index) => (
-        <Text
-          key={point}
-          transform={`rotate(${index * 90})`}
-          y={-106}
-          textAnchor="middle"
-          fontFamily={fonts.bold}
-          fontSize={16}
-          fill={point === 'n' ? colors.error : colors.time}>
-          {t(`direction.${point}`).charAt(0)}
-        </Text>
-      ))}
       <G transform={`rotate(${bearing})`}>
         <Path
-          d="M0-88 14 0 0 16-14 0Z"
+          d="M0-70 14 0 0 16-14 0Z"
           fill={colors.ring}
           stroke={colors.ring}
           strokeWidth={2}
@@ -64,7 +48,7 @@ export const DialFace = memo(function DialFaceView({
         />
         <Rect
           x={-13}
-          y={-122}
+          y={-102}
           width={26}
           height={26}
           rx={3}
@@ -72,8 +56,8 @@ export const DialFace = memo(function DialFaceView({
           stroke={colors.muted}
           strokeWidth={0.75}
         />
-        <Rect x={-13} y={-115} width={26} height={3.5} fill={colors.gold} />
-        <Rect x={3} y={-107} width={5} height={8} fill={colors.gold} />
+        <Rect x={-13} y={-95} width={26} height={3.5} fill={colors.gold} />
+        <Rect x={3} y={-87} width={5} height={8} fill={colors.gold} />
       </G>
       <Circle r={5} fill={colors.background} />
       {sunAzimuth !== undefined && (

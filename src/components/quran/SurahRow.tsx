@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useTheme} from '../../contexts/ThemeContext';
 import {useSurahDownload} from '../../hooks/useDownload';
 import type {Surah} from '../../model/content';
 import {AppText} from '../AppText';
@@ -10,6 +11,7 @@ import {RowCard} from '../RowCard';
 export function SurahRow({surah}: {surah: Surah}): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const {isCramped} = useTheme();
   const {job, storedBytes} = useSurahDownload(surah);
   const download =
     job?.status === 'running'
@@ -27,13 +29,15 @@ export function SurahRow({surah}: {surah: Surah}): ReactNode {
         .filter(Boolean)
         .join(' · ')}
       trailing={
-        <AppText
-          aria-hidden
-          variant="arabicInline"
-          tone="primary"
-          maxScale={1.1}>
-          {surah.nameAr}
-        </AppText>
+        !isCramped && (
+          <AppText
+            aria-hidden
+            variant="arabicInline"
+            tone="primary"
+            maxScale={1.1}>
+            {surah.nameAr}
+          </AppText>
+        )
       }
       onPress={() => navigation.navigate('Surah', {number: surah.number})}
     />

@@ -1,11 +1,13 @@
 import {useCallback, useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ViewToken} from 'react-native';
+import {useSettings} from '../../contexts/SettingsContext';
 import {useVerses} from '../../hooks/useContent';
 import {useMarkReading, useReading} from '../../hooks/useReading';
 import type {Surah, Verse} from '../../model/content';
 import {AppText} from '../AppText';
 import {ContentGate} from '../ContentGate';
+import {Footnote} from '../Footnote';
 import {JumpList, type Jump} from '../JumpList';
 import {Column, layout} from '../Layout';
 import {VerseRow} from './VerseRow';
@@ -23,6 +25,7 @@ interface Props {
 
 export function VerseList({surah, jump, onJump}: Props): ReactNode {
   const {t} = useTranslation();
+  const {showTranslation} = useSettings();
   const verses = useVerses(surah.number);
   const lastRead = useReading('surah', String(surah.number))?.position;
   const mark = useMarkReading('surah', String(surah.number));
@@ -38,7 +41,7 @@ export function VerseList({surah, jump, onJump}: Props): ReactNode {
   );
 
   return (
-    <ContentGate result={verses}>
+    <ContentGate result={verses} whenEmpty="noVerses">
       {items => (
         <JumpList
           flush
@@ -50,6 +53,11 @@ export function VerseList({surah, jump, onJump}: Props): ReactNode {
             onJump({index: Math.max(0, jump.index - EARLIER_STEP)})
           }
           onRefresh={verses.refresh}
+          header={
+            showTranslation && !items[0].translation ? (
+              <Footnote>{t('quran.noTranslation')}</Footnote>
+            ) : undefined
+          }
           initialNumToRender={5}
           maxToRenderPerBatch={4}
           extraData={lastRead}

@@ -2,13 +2,13 @@ import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSettings} from '../../contexts/SettingsContext';
-import {themed} from '../../contexts/ThemeContext';
+import {themed, useTheme} from '../../contexts/ThemeContext';
 import type {Verse} from '../../model/content';
 import {spacing} from '../../utils/theme';
 import {AppText} from '../AppText';
 import {Badge} from '../Badge';
 import {Icon} from '../Icon';
-import {layout, Row} from '../Layout';
+import {layout} from '../Layout';
 import {Touchable} from '../Touchable';
 
 interface Props {
@@ -24,6 +24,7 @@ export const VerseRow = memo(function VerseRowView({
 }: Props): ReactNode {
   const {t} = useTranslation();
   const styles = useStyles();
+  const {isCramped} = useTheme();
   const {showTranslation} = useSettings();
   return (
     <>
@@ -33,7 +34,7 @@ export const VerseRow = memo(function VerseRowView({
         </AppText>
       ) : null}
       <View style={[styles.verse, isLastRead && styles.lastRead]}>
-        <Row style={styles.arabic}>
+        <View style={!isCramped && styles.beside}>
           <Touchable
             aria-label={t(isLastRead ? 'quran.lastRead' : 'quran.markVerse', {
               verse: verse.number,
@@ -51,10 +52,10 @@ export const VerseRow = memo(function VerseRowView({
             variant="arabic"
             tone="title"
             accessibilityLanguage="ar"
-            style={layout.fill}>
+            style={!isCramped && layout.fill}>
             {verse.arabic}
           </AppText>
-        </Row>
+        </View>
         {showTranslation && verse.translation !== '' && (
           <AppText>{verse.translation}</AppText>
         )}
@@ -73,8 +74,8 @@ const useStyles = themed(colors =>
       borderBottomColor: colors.divider,
     },
     lastRead: {backgroundColor: colors.surface},
-    arabic: {alignItems: 'flex-start'},
-    number: {marginTop: 12, alignItems: 'flex-start'},
+    beside: {flexDirection: 'row', gap: spacing.sm},
+    number: {marginTop: 12, alignSelf: 'flex-start', alignItems: 'flex-start'},
     ribbon: {position: 'absolute', top: -6, right: -3},
   }),
 );

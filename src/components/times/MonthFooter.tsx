@@ -1,10 +1,9 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useCore} from '../../contexts/CoreContext';
-import {useSettings} from '../../contexts/SettingsContext';
 import {useToday} from '../../hooks/useClock';
 import {useDateText} from '../../hooks/useDateText';
 import {useLinks} from '../../hooks/useLinks';
+import {useSheetLink} from '../../hooks/useSheetLink';
 import {monthOf} from '../../model/calendar';
 import {occasionOn} from '../../model/occasions';
 import type {PrayerDay} from '../../model/prayerDay';
@@ -22,10 +21,7 @@ export function MonthFooter({days}: {days: PrayerDay[]}): ReactNode {
   const today = useToday();
   const {zoneCode, date} = days.find(day => day.date >= today) ?? days[0];
   const month = monthOf(date);
-  const sheet = useCore().api.urlOf({
-    path: '/prayer-times/sheet',
-    params: {zone: zoneCode, month, lang: useSettings().language},
-  });
+  const sheet = useSheetLink(zoneCode, month);
 
   return (
     <Column style={layout.page}>
@@ -44,33 +40,35 @@ export function MonthFooter({days}: {days: PrayerDay[]}): ReactNode {
           )
         );
       })}
-      <Card>
-        <AppText role="heading" variant="strong" tone="title">
-          {t('times.sheet')}
-        </AppText>
-        <AppText variant="detail" tone="muted">
-          {t('times.sheetBody')}
-        </AppText>
-        <Row wraps>
-          <Button
-            icon="printer-outline"
-            label={t('times.openSheet')}
-            onPress={() => links.open(sheet)}
-            style={layout.grow}
-          />
-          <Button
-            kind="tinted"
-            icon="share-variant-outline"
-            label={t('times.shareSheet')}
-            onPress={() =>
-              links.share(
-                `${t('times.heading', {place: zoneCode})}, ${text.month(month)}\n${sheet}`,
-              )
-            }
-            style={layout.grow}
-          />
-        </Row>
-      </Card>
+      {sheet && (
+        <Card>
+          <AppText role="heading" variant="strong" tone="title">
+            {t('times.sheet')}
+          </AppText>
+          <AppText variant="detail" tone="muted">
+            {t('times.sheetBody')}
+          </AppText>
+          <Row wraps>
+            <Button
+              icon="printer-outline"
+              label={t('times.openSheet')}
+              onPress={() => links.open(sheet)}
+              style={layout.grow}
+            />
+            <Button
+              kind="tinted"
+              icon="share-variant-outline"
+              label={t('times.shareSheet')}
+              onPress={() =>
+                links.share(
+                  `${t('times.heading', {place: zoneCode})}, ${text.month(month)}\n${sheet}`,
+                )
+              }
+              style={layout.grow}
+            />
+          </Row>
+        </Card>
+      )}
     </Column>
   );
 }

@@ -15,6 +15,7 @@ import {PRAYERS, type PrayerDay} from '../../model/prayerDay';
 import {shownHijri} from '../../model/timetable';
 import {spacing} from '../../utils/theme';
 import {AppText} from '../AppText';
+import {Footnote} from '../Footnote';
 import {layout} from '../Layout';
 import {MonthFooter} from './MonthFooter';
 import {DateCell, TimesCell} from './MonthRows';
@@ -107,6 +108,7 @@ export function MonthTable({days}: {days: PrayerDay[]}): ReactNode {
         </View>
         <MonthFooter days={days} />
       </ScrollView>
+      {metrics.scrollsSideways && <Footnote>{t('times.sideways')}</Footnote>}
     </View>
   );
 }

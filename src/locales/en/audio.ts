@@ -22,6 +22,7 @@ export const audio: typeof malay = {
     previous: 'Previous surah',
     next: 'Next surah',
     translation: 'Translation',
+    noTranslation: 'No English translation is published yet.',
     jump: 'Go to a verse',
     go: 'Go',
     verseNumber: 'Verse number (1–{{max}})',

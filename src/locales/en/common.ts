@@ -36,6 +36,8 @@ export const common: typeof malay = {
     emptyBody: 'Content will show here once it is published.',
     failed: 'Could not load',
     failedBody: 'Check your internet connection, then try again.',
+    noVerses: 'The verses are not published',
+    noVersesBody: 'You can still listen to the recitation.',
     gone: 'No longer available',
     goneBody: 'The publisher has withdrawn this item.',
     crashed: 'Something went wrong on this screen',

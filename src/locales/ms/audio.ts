@@ -20,6 +20,7 @@ export const audio = {
     previous: 'Surah sebelumnya',
     next: 'Surah berikutnya',
     translation: 'Terjemahan',
+    noTranslation: 'Terjemahan Bahasa Melayu belum diterbitkan.',
     jump: 'Pergi ke ayat',
     go: 'Pergi',
     verseNumber: 'Nombor ayat (1–{{max}})',
@@ -38,7 +39,7 @@ export const audio = {
     next: 'Seterusnya: {{title}}, {{day}} {{time}}',
     schedule: 'Jadual siaran',
     day: 'Hari',
-    noneThatDay: 'Tiada rancangan dijadualkan pada hari ini.',
+    noneThatDay: 'Tiada rancangan dijadualkan pada hari tersebut.',
     unavailable: 'Siaran tidak tersedia',
   },
 };

@@ -35,6 +35,8 @@ export const common = {
     emptyBody: 'Kandungan akan dipaparkan di sini setelah diterbitkan.',
     failed: 'Tidak dapat dimuatkan',
     failedBody: 'Semak sambungan Internet anda, kemudian cuba lagi.',
+    noVerses: 'Teks ayat belum diterbitkan',
+    noVersesBody: 'Anda masih boleh mendengar bacaannya.',
     gone: 'Tidak lagi tersedia',
     goneBody: 'Penerbit telah menarik balik kandungan ini.',
     crashed: 'Skrin ini menghadapi masalah',

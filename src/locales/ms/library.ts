@@ -1,7 +1,7 @@
 export const library = {
   search: {
     title: 'Carian',
-    field: 'Cari dalam Serambi',
+    field: 'Cari kandungan',
     intro: 'Satu carian untuk semuanya',
     introBody:
       'Soal jawab, doa, buku, glosari dan surah. Apa yang anda taip kekal dalam telefon ini.',

@@ -111,11 +111,18 @@ export function createLibrary({api, cache, downloads, clock}: Parts): Library {
     async revalidate(resource, language, known) {
       const reply = await api.get(endpointOf(resource, language), known?.etag);
       const fetchedAt = clock.now();
-      if (reply.status !== 'fresh') {
-        if (reply.status === 'gone' || !known) {
-          throw new Error(`The service has no ${resource.name}.`);
-        }
+      if (reply.status === 'unchanged' && known) {
         return {...known, fetchedAt};
+      }
+      if (
+        reply.status === 'missing' &&
+        resource.isOptional &&
+        !known?.items.length
+      ) {
+        return {items: [], isWhole: true};
+      }
+      if (reply.status !== 'fresh') {
+        throw new Error(`The service has no ${resource.name}.`);
       }
       const {etag, records} = reply;
       const list = parse(resource, records);

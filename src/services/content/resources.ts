@@ -18,6 +18,8 @@ export interface Resource<T> {
   schema: Schema<T>;
   idOf(item: T): string;
   sortKey?(item: T): string | number;
+  /** A service may lack this endpoint, which then counts as an empty list. */
+  isOptional?: boolean;
 }
 
 const schemas: {[K in ContentKind]: Schema<ContentRecords[K]>} = contentSchemas;
@@ -36,6 +38,7 @@ export const versesResource = (surah: number): Resource<Verse> => ({
   schema: verseSchema,
   idOf,
   sortKey: verse => verse.number,
+  isOptional: true,
 });
 
 export const endpointOf = (

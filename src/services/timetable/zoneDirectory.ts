@@ -7,7 +7,7 @@ import {
   reconcile,
   type Place,
 } from '../../model/place';
-import {zoneSchema, type Zone} from '../../model/zone';
+import {lifeKey, zoneSchema, type Zone} from '../../model/zone';
 import type {Clock} from '../../types/device';
 import type {Api} from '../api/client';
 import type {Records} from '../storage/records';
@@ -38,12 +38,19 @@ export interface KnownZones {
 
 export function zonesOn(
   {current, upcoming}: ZoneLists,
+  places: Place[],
   date: IsoDate,
 ): KnownZones {
-  const isOutdated = current?.zones.some(zone => hasEnded(zone, date));
+  // A saved place may know of an end that the cached list does not.
+  const ended = places
+    .filter(({zone}) => hasEnded(zone, date))
+    .map(({zone}) => lifeKey(zone));
+  const lives = (zone: Zone): boolean =>
+    !hasEnded(zone, date) && !ended.includes(lifeKey(zone));
+  const isOutdated = !current?.zones.every(lives);
   const list =
     isOutdated && upcoming?.date && upcoming.date <= date ? upcoming : current;
-  const zones = list?.zones.filter(zone => !hasEnded(zone, date)) ?? [];
+  const zones = list?.zones.filter(lives) ?? [];
   return {zones, isComplete: zones.length === list?.zones.length};
 }
 

@@ -54,6 +54,9 @@ export function createZoneMonth(
   /** Only a recall takes times away with nothing in their place. */
   function afterReply(known: MonthCopy, reply: Reply): MonthCopy {
     const fetchedAt = clock.now();
+    if (reply.status === 'missing') {
+      throw new Error(`The service does not know ${life.code}.`);
+    }
     if (reply.status !== 'fresh') {
       return reply.status === 'gone'
         ? {days: [], fetchedAt, isRecalled: true}
