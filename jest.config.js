@@ -23,6 +23,7 @@ module.exports = {
       resolver: 'react-native-reanimated/jest/resolver',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       transform: {
+        '\\.svg$': '<rootDir>/test/support/svgTransformer.js',
         '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
       },
       transformIgnorePatterns: [
