@@ -10,6 +10,7 @@ test('each patch is for the version that is installed', () => {
   expect(filesIn('patches', /./)).toEqual([
     nameFor('react-native-compass-heading'),
     nameFor('react-native-track-player'),
+    nameFor('react-native-video'),
   ]);
 });
 
@@ -35,4 +36,12 @@ test("the compass on Android reports the sensor's accuracy", () => {
       `${COMPASS}/android/src/main/java/com/compassheading/CompassHeadingModule.kt`,
     ),
   ).toContain('putDouble("accuracy", mAccuracy)');
+});
+
+test('the cookie jar that video gives the whole Android app accepts nothing', () => {
+  expect(
+    read(
+      'node_modules/react-native-video/android/src/main/java/com/brentvatne/exoplayer/ReactExoplayerView.java',
+    ),
+  ).toContain('setCookiePolicy(CookiePolicy.ACCEPT_NONE)');
 });
