@@ -1,36 +1,20 @@
-import type {i18n} from 'i18next';
 import {malaysiaDate} from '../model/calendar';
 import type {Unsubscribe} from '../types/device';
 import type {Services} from '../types/services';
-import {createApi, type Api} from './api/client';
 import {createPlayer, type Player} from './audio/player';
 import {createLibrary, type Library} from './content/library';
 import {createDownloads, type Downloads} from './downloads/downloads';
+import {openEssentials, type Essentials} from './essentials';
 import {createLocationFinder, type LocationFinder} from './location';
-import {createScheduler, type Scheduler} from './notifications/scheduler';
 import {createListCache} from './storage/listCache';
-import {createPersonal, type Personal} from './storage/personal';
-import {createRecords} from './storage/records';
 import type {Store} from './store';
 import {createTasbih, type Tasbih} from './tasbih';
 import {createTicker} from './ticker';
-import {createPrayerTimes, type PrayerTimes} from './timetable/prayerTimes';
-import {
-  createZoneDirectory,
-  type ZoneDirectory,
-} from './timetable/zoneDirectory';
-import {createTranslator} from './translator';
 
 /** The whole app but for its screens. */
-export interface Core {
+export interface Core extends Essentials {
   device: Services;
-  api: Api;
-  personal: Personal;
   ticker: Store<number>;
-  translator: i18n;
-  zones: ZoneDirectory;
-  prayerTimes: PrayerTimes;
-  scheduler: Scheduler;
   location: LocationFinder;
   tasbih: Tasbih;
   library: Library;
@@ -38,35 +22,20 @@ export interface Core {
   player: Player;
 }
 
-/** Reads what the first screen needs from storage. It makes no request. */
 export async function openCore(device: Services): Promise<Core> {
+  const essentials = await openEssentials(device);
+  const {api, records, personal} = essentials;
   const {clock} = device;
-  const api = createApi(device.content);
-  const records = createRecords(device.storage);
-  const personal = createPersonal(records);
-  await Promise.all(Object.values(personal).map(store => store.load()));
-
-  const timesParts = {api, records, clock, places: personal.places};
-  const prayerTimes = createPrayerTimes(timesParts);
-  await prayerTimes.load();
-
-  const translator = createTranslator(personal.settings);
   const downloads = createDownloads(device.files, api);
+  // These grow with the years, so the first screen does not wait for them.
+  [personal.sessions, personal.bookmarks, personal.readings, downloads].forEach(
+    store => store.load(),
+  );
   return {
+    ...essentials,
     device,
-    api,
-    personal,
-    translator,
-    prayerTimes,
     downloads,
     ticker: createTicker(clock),
-    zones: createZoneDirectory(timesParts),
-    scheduler: createScheduler({
-      device,
-      personal,
-      translator,
-      timetable: prayerTimes.timetable,
-    }),
     location: createLocationFinder(device, personal.settings),
     tasbih: createTasbih(device, personal),
     library: createLibrary({
@@ -87,7 +56,6 @@ export function keepCurrent({
   zones,
   prayerTimes,
   scheduler,
-  downloads,
 }: Core): Unsubscribe {
   let today = '';
   function catchUp(): void {
@@ -106,12 +74,5 @@ export function keepCurrent({
     ),
   ];
   catchUp();
-  downloads.load();
   return () => subscriptions.forEach(stop => stop());
-}
-
-/** Tops the week up from cached times, when Android wakes the app with no screen. */
-export async function refillReminders(device: Services): Promise<void> {
-  const {scheduler} = await openCore(device);
-  await scheduler.reschedule();
 }

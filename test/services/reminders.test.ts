@@ -1,6 +1,6 @@
 import {toPlace} from '../../src/model/place';
 import {PRAYERS} from '../../src/model/prayerDay';
-import {refillReminders} from '../../src/services/core';
+import {refillReminders} from '../../src/services/essentials';
 import {createFakePhone} from '../fakes/phone';
 import {faults} from '../fakes/service';
 import {at} from '../fixtures/timetables';
@@ -102,13 +102,13 @@ test('a change of zone leaves none for the old one, though the new times fail to
 });
 
 describe('when the app stays closed', () => {
-  async function stayClosed(platform, deliveries) {
+  async function stayClosed(platform, deliveries, fault = faults.unreachable) {
     const {phone, triggers} = await withReminders(
       {maghrib: 0},
       {platform, now: '2027-01-22 12:00'},
     );
     killApp();
-    phone.service.requests = [];
+    phone.service.fault = fault;
     const services = phone.services();
     services.notifier.onBackgroundDelivery(() => refillReminders(services));
     for (let left = deliveries; left > 0 && triggers()[0]; left--) {
@@ -119,15 +119,24 @@ describe('when the app stays closed', () => {
   }
 
   test('Android refills in the background, from the cache alone', async () => {
-    const {notifications, service} = await stayClosed('android', 20);
+    const {notifications} = await stayClosed('android', 20);
     expect(notifications.shown.at(-1)).toMatchObject({
       title: 'Maghrib 19:29',
       body: expect.stringContaining('10 Feb 2027'),
     });
-    expect([notifications.triggers().length, service.requests]).toEqual([
-      8,
+    expect(notifications.triggers()).toHaveLength(8);
+  });
+
+  test('Android learns of a recall within a day, and asks no more often', async () => {
+    const recall = url => url.endsWith('2027-01') && {status: 410, body: '{}'};
+    const {notifications, service} = await stayClosed('android', 20, recall);
+    expect([notifications.shown.length, notifications.triggers()]).toEqual([
+      2,
       [],
     ]);
+    expect(service.requests.filter(({status}) => status === 410)).toHaveLength(
+      1,
+    );
   });
 
   test('iOS ends the week with a notice that asks to open the app', async () => {

@@ -47,14 +47,15 @@ export function createCollection<T>(
   return {
     get,
     subscribe,
-    async load() {
-      const keys = await records.keys(prefix);
-      const items = await Promise.all(
-        keys.map(key => records.read(key, schema)),
-      );
-      keys.forEach((key, index) => stored.set(key, items[index]));
-      publish();
-    },
+    load: () =>
+      enqueue(async () => {
+        const keys = await records.keys(prefix);
+        const items = await Promise.all(
+          keys.map(key => records.read(key, schema)),
+        );
+        keys.forEach((key, index) => stored.set(key, items[index]));
+        publish();
+      }),
     put: item => change(prefix + keyOf(item), item),
     remove: item => change(prefix + keyOf(item), undefined),
   };
