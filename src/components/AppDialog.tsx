@@ -14,6 +14,8 @@ interface Props {
   body?: string;
   confirmLabel: string;
   isDestructive?: boolean;
+  /** Then a stray tap outside does not close it. */
+  holdsTyping?: boolean;
   onConfirm(): void;
   onClose(): void;
 }
@@ -24,6 +26,7 @@ export function AppDialog({
   body,
   confirmLabel,
   isDestructive,
+  holdsTyping,
   onConfirm,
   onClose,
   children,
@@ -34,6 +37,8 @@ export function AppDialog({
     <DialogPortal>
       <Modal
         visible
+        dismissable={!holdsTyping}
+        dismissableBackButton
         onDismiss={onClose}
         overlayAccessibilityLabel={t('common.close')}
         contentContainerStyle={styles.dialog}>

@@ -1,6 +1,6 @@
 import {useRef, useState, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {TextInput} from 'react-native-paper';
+import {TextInput, type TextInputProps} from 'react-native-paper';
 import type {z} from 'zod';
 import {useTheme} from '../contexts/ThemeContext';
 import {radii} from '../utils/theme';
@@ -23,6 +23,35 @@ interface Props<T> {
   onClose(): void;
 }
 
+/** Holds its own text: a portal's props come a beat late, and the cursor would jump. */
+function Field({
+  initial,
+  onType,
+  ...rest
+}: TextInputProps & {initial: string; onType(text: string): void}): ReactNode {
+  const {colors, scale} = useTheme();
+  const [value, setValue] = useState(initial);
+  return (
+    <TextInput
+      mode="outlined"
+      autoFocus
+      selectTextOnFocus
+      allowFontScaling={false}
+      value={value}
+      onChangeText={text => {
+        setValue(text);
+        onType(text);
+      }}
+      outlineStyle={styles.outline}
+      style={{
+        fontSize: typeAt('body', scale).fontSize,
+        backgroundColor: colors.card,
+      }}
+      {...rest}
+    />
+  );
+}
+
 /** A dialog that asks for one value. */
 export function PromptDialog<T>({
   label,
@@ -33,7 +62,6 @@ export function PromptDialog<T>({
   onSubmit,
   ...dialog
 }: Props<T>): ReactNode {
-  const {colors, scale} = useTheme();
   const [typed, setTyped] = useState(initial);
   const [hasTried, setHasTried] = useState(false);
   const isSubmitting = useRef(false);
@@ -53,26 +81,16 @@ export function PromptDialog<T>({
   }
 
   return (
-    <AppDialog {...dialog} onConfirm={submit}>
+    <AppDialog {...dialog} holdsTyping={typed !== initial} onConfirm={submit}>
       <Column gap="xs">
         <AppText variant="label">{label}</AppText>
-        <TextInput
-          mode="outlined"
+        <Field
           aria-label={label}
-          autoFocus
-          selectTextOnFocus
-          allowFontScaling={false}
           inputMode={inputMode}
-          // A portal renders a beat late, so a controlled field's cursor would jump.
-          defaultValue={initial}
+          initial={initial}
           error={isRefused}
-          onChangeText={setTyped}
+          onType={setTyped}
           onSubmitEditing={submit}
-          outlineStyle={styles.outline}
-          style={{
-            fontSize: typeAt('body', scale).fontSize,
-            backgroundColor: colors.card,
-          }}
         />
         {isRefused && (
           <AppText role="alert" variant="detail" tone="error">

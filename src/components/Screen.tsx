@@ -42,17 +42,15 @@ export function Screen({
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const isFirst = useNavigationState(state => state.routes[0].key === key);
 
+  const clear = {
+    paddingTop: top,
+    paddingBottom: isTab ? 0 : bottom,
+    paddingLeft: left,
+    paddingRight: right,
+  };
+
   return (
-    <View
-      style={[
-        styles.screen,
-        {
-          paddingTop: top,
-          paddingBottom: isTab ? 0 : bottom,
-          paddingLeft: left,
-          paddingRight: right,
-        },
-      ]}>
+    <View style={[styles.screen, clear]}>
       <View style={styles.rule}>
         <Row style={[layout.column, styles.header]}>
           <Row style={styles.side}>

@@ -31,7 +31,8 @@ export function glimpseOf(item: Readable, query: string): string {
   }
   return runsOf(excerpt(textOf(item).body, query))
     .map(run => (run.isArabic && !hasArabic(query) ? '…' : run.text))
-    .join('');
+    .join('')
+    .replace(/…[ …]*…/g, '…');
 }
 
 /** 840 kB, or 12.5 MB. */

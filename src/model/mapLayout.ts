@@ -1,10 +1,13 @@
 import type {Position} from './geo';
+import {sortBy} from './lists';
 import {project, type MapViewport, type Point} from './mapViewport';
 import type {Town} from './zone';
 
 export const PIN_RADIUS = 13;
 export const LABEL_SIZE = 11;
-const MAX_PINS = 12;
+const MAX_PINS = 20;
+/** Only the nearest few may stand aside. The rest get a pin where there is room. */
+const NUDGED_PINS = 6;
 /** How far a pin may stand from its mosque, and how far round from due outward. */
 const NUDGES = [0, 18, 32, 46, 60].flatMap(length =>
   [0, 0.5, -0.5, 1, -1, 1.5, -1.5].map(turn => ({length, turn})),
@@ -85,10 +88,12 @@ export function layOutMap(
   const dots = mosques.map(mosque => project(viewport, mosque));
   const pins = dots.slice(0, MAX_PINS).flatMap((spot, index) => {
     const outward = Math.atan2(spot.y - middle.y, spot.x - middle.x);
-    const place = NUDGES.map(({length, turn}) => ({
-      x: spot.x + length * Math.cos(outward + turn),
-      y: spot.y + length * Math.sin(outward + turn),
-    })).find(point => claim(point, PIN_RADIUS, PIN_RADIUS));
+    const place = (index < NUDGED_PINS ? NUDGES : NUDGES.slice(0, 1))
+      .map(({length, turn}) => ({
+        x: spot.x + length * Math.cos(outward + turn),
+        y: spot.y + length * Math.sin(outward + turn),
+      }))
+      .find(point => claim(point, PIN_RADIUS, PIN_RADIUS));
     return place ? [{...place, index, spot}] : [];
   });
 
@@ -106,7 +111,9 @@ export function layOutMap(
 
   const labels = [
     ...ringLabels.filter(fits),
-    ...townLabels.filter(fits).slice(0, MAX_TOWN_LABELS),
+    ...sortBy(townLabels, ({x, y}) => Math.hypot(x - middle.x, y - middle.y))
+      .filter(fits)
+      .slice(0, MAX_TOWN_LABELS),
   ];
   return {pins, dots, rings, labels};
 }

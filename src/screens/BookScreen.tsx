@@ -10,8 +10,13 @@ import {Paragraphs} from '../components/MixedText';
 import {Page} from '../components/Page';
 import {Picture} from '../components/Picture';
 import {SectionTitle} from '../components/SectionTitle';
+import type {Book} from '../model/content';
 import type {ScreenProps} from '../types/navigation';
 import {shadows} from '../utils/theme';
+
+const actions = (book: Book): ReactNode => (
+  <BookmarkButton kind="book" item={book} />
+);
 
 export function BookScreen({route}: ScreenProps<'Book'>): ReactNode {
   const {t} = useTranslation();
@@ -20,7 +25,7 @@ export function BookScreen({route}: ScreenProps<'Book'>): ReactNode {
       kind="books"
       id={route.params.id}
       title={t('section.Books')}
-      actions={book => <BookmarkButton kind="book" item={book} />}>
+      actions={actions}>
       {book => (
         <Page>
           <Picture

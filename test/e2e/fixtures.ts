@@ -4,7 +4,6 @@ import {startStandIn} from '../../dev/service';
 export {expect} from '@playwright/test';
 
 export const test = base.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
   async service({}, provide) {
     const service = await startStandIn();
     await provide(service);

@@ -24,7 +24,10 @@ export function FastCard({fast, isTomorrow}: Props): ReactNode {
         <View style={layout.fill}>
           <AppText role="heading" variant="subtitle" tone="title">
             {t(isTomorrow ? 'fast.tomorrow' : 'fast.today', {
-              number: fast.number,
+              day:
+                fast.number === 1
+                  ? t('fast.firstDay')
+                  : t('fast.day', {number: fast.number}),
             })}
           </AppText>
           <AppText variant="detail" tone="muted">

@@ -2,7 +2,6 @@ import {memo, type ReactNode} from 'react';
 import Svg, {Circle, G, Path, Rect} from 'react-native-svg';
 import {useTheme} from '../../contexts/ThemeContext';
 import {toRadians} from '../../model/geo';
-import {fonts} from '../../utils/typography';
 
 /** Strokes that point away from the origin, every `step` degrees. */
 const rays = (step: number, from: number, to: number): string =>

@@ -76,6 +76,6 @@ const useStyles = themed(colors =>
     lastRead: {backgroundColor: colors.surface},
     beside: {flexDirection: 'row', gap: spacing.sm},
     number: {marginTop: 12, alignSelf: 'flex-start', alignItems: 'flex-start'},
-    ribbon: {position: 'absolute', top: -6, right: -3},
+    ribbon: {position: 'absolute', top: -10, right: -6},
   }),
 );

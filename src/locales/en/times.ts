@@ -66,8 +66,10 @@ export const times: typeof malay = {
     willMove: 'Your zone becomes {{place}} on {{date}}.',
   },
   fast: {
-    today: 'Day {{number}} of the fast',
-    tomorrow: 'Tomorrow is day {{number}} of the fast',
+    today: 'Day {{day}} of the fast',
+    tomorrow: 'Tomorrow is day {{day}} of the fast',
+    firstDay: '1',
+    day: '{{number}}',
     imsak: 'Imsak',
     maghrib: 'Break the fast',
     until: {

@@ -64,8 +64,10 @@ export const times = {
     willMove: 'Zon anda bertukar kepada {{place}} pada {{date}}.',
   },
   fast: {
-    today: 'Puasa hari ke-{{number}}',
-    tomorrow: 'Esok puasa hari ke-{{number}}',
+    today: 'Puasa hari {{day}}',
+    tomorrow: 'Esok puasa hari {{day}}',
+    firstDay: 'pertama',
+    day: 'ke-{{number}}',
     imsak: 'Imsak',
     maghrib: 'Berbuka',
     until: {
