@@ -72,6 +72,7 @@ describe('words', () => {
     ['ikan', 'tunaikan'],
     ['arak', 'jarak'],
     ['qada', 'mengadakan'],
+    ['keadaan', 'azan'],
     ['tuli', 'tulis'],
     ['sah', 'sahaja'],
     ['ikan', 'berikan'],

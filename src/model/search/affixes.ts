@@ -38,15 +38,10 @@ export function rootsOf(typed: string): string[] {
   const stems = firstLetters
     .map(letter => word.replace(prefix, letter))
     .filter(isRoot);
-  if (stems.length === 0) {
-    return [typed];
-  }
-  return stems.flatMap(stem => {
-    const roots = suffixesFor(word)
-      .map(suffix => stem.replace(suffix, ''))
-      .filter(isRoot);
-    return roots.length > 0 ? roots : [stem];
-  });
+  const roots = suffixesFor(word)
+    .flatMap(suffix => stems.map(stem => stem.replace(suffix, '')))
+    .filter(isRoot);
+  return [roots, stems].find(found => found.length > 0) ?? [typed];
 }
 
 const NASALS: [firstLetters: string, nasal: string][] = [

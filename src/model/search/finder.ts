@@ -26,8 +26,9 @@ const COMMONEST_FIRST = 'anieukrtmsdlhgbpyojwcfzvx';
 const shareOf = (letter: string): number =>
   0.4 / (COMMONEST_FIRST.indexOf(letter) + 2);
 
-/** A scan slows at each first letter, and far more at each whole anchor. */
+/** Any scan costs; each first letter adds a little, and each hit far more. */
 const costOf = (anchor: string): number =>
+  0.1 +
   shareOf(anchor[0]) +
   100 * [...anchor].reduce((share, letter) => share * shareOf(letter), 1);
 
@@ -57,8 +58,12 @@ export function findersFor(forms: Form[]): Finder[] {
   const [{anchor, found}] = anchorsIn(forms[0].core)
     .map(letters => {
       const sharing = forms.filter(({core}) => core.includes(letters));
-      const cost = costOf(letters) / sharing.length;
-      return {anchor: letters, found: sharing, cost};
+      const cores = new Set(sharing.map(({core}) => core));
+      return {
+        anchor: letters,
+        found: sharing,
+        cost: costOf(letters) / cores.size,
+      };
     })
     .sort((a, b) => a.cost - b.cost);
   const patterns = new Set(found.map(form => patternAt(anchor, form)));

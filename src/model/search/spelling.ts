@@ -20,7 +20,7 @@ const CHANGES: Change[] = [
   [/^syo/, 'so'], // sholat
   [/dz|zh/, 'z'], // dzikir
   [/(?<=[aiu])th/, 's'], // kauthar
-  [/([abdfjklmnrstwyz])\1/g, '$1'], // tayammum
+  [/([abdfjklmnrstwyz])\1(?!n$)/g, '$1'], // tayammum, but not keada-an
   [/(?<=.{4}|sun)ah$/, 'at'], // ibadah, ibadat
   [/(?<=.{4}|sun)at$/, 'ah'],
   [/(?<=^.?[ai])k(?=[dlmnrtwz]...)/, ''], // iktikaf, i'tikaf
@@ -41,7 +41,7 @@ export function spellingsOf(root: string, typed: string): string[] {
   for (const [from, to] of changes) {
     [...spellings].forEach(known => spellings.add(known.replace(from, to)));
   }
-  return [...spellings].filter(word => word === root || word.length > 2);
+  return [...spellings].filter(word => word === root || word.length > 3);
 }
 
 const NEAR_VOWELS: Record<string, string> = {

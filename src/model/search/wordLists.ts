@@ -21,12 +21,13 @@ export const UNAFFIXED_WORDS = wordsIn(`
 `);
 
 /** Shorter roots than four letters are taken for chance, but for these. */
-export const SHORT_ROOTS = wordsIn('air cas cat doa had hak ibu sah tua uji');
+export const SHORT_ROOTS = wordsIn(
+  'air cas cat doa had hak ibu isi sah tua uji',
+);
 
 /** One meaning a line, where no rule leads from one word to the other. */
 export const SYNONYMS = `
   solat sembahyang salat
-  puasa saum
   qada ganti
   zohor zuhur
   maghrib magrib

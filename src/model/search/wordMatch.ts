@@ -1,6 +1,7 @@
 import {countIn, type Finder} from './finder';
 import {findersOf, type QueryWord} from './query';
 import {patternByEar, respell} from './spelling';
+import {FILLER_WORDS} from './wordLists';
 
 export interface Texts {
   title: string;
@@ -50,8 +51,9 @@ function strengthsOf(texts: Texts[], word: QueryWord): number[] {
   const begun = word.isOpen
     ? inTitles(title => HALF_TYPED_SHARE * has(title, longer))
     : whole;
-  // The first letters of a word are all over the bodies, and mean nothing.
+  // Fillers and a word's first letters are all over the bodies, to no purpose.
   if (
+    FILLER_WORDS.includes(typed) ||
     /^[a-z]{1,2}$/.test(typed) ||
     (typed.length === 3 && isFound(begun) && !isFound(whole))
   ) {
