@@ -9,11 +9,12 @@ const MONTH_REQUEST = /^\/prayer-times\?zone=(\w+)&month=([\d-]+)$/;
 const KEEP_ALIVE_MS = 72_000;
 
 function publishedMonth(
-  {snapshot}: Served,
+  served: Served,
   url: string = '',
 ): Prepared | undefined {
   const asked = MONTH_REQUEST.exec(url);
-  const month = asked && snapshot.timetables.get(asked[1])?.month(asked[2]);
+  const month =
+    asked && served.snapshot.timetables.get(asked[1])?.month(asked[2]);
   return month && month !== 'recalled' && month.days.length > 0
     ? month.json
     : undefined;

@@ -4,6 +4,7 @@ import {monthOf, partsOf, weekdayOf} from '../../../../src/model/calendar';
 import {dateTextFor, type DateText} from '../../../../src/model/dateText';
 import {isRamadan} from '../../../../src/model/fast';
 import type {Language} from '../../../../src/model/fields';
+import {groupBy} from '../../../../src/model/lists';
 import {
   DAY_TIMES,
   type DayTime,
@@ -115,10 +116,9 @@ export function monthSheet(
   const {language} = wording;
   const {title, print} = WORDS[language];
   const month = dateTextFor(language, false).month(monthOf(days[0].date));
-  const sections = lives.map(zone => {
-    const own = days.filter(day => lifeOf(day, lives) === zone);
-    return own.length > 0 && section(zone, own, wording);
-  });
+  const sections = [...groupBy(days, day => lifeOf(day, lives))].map(
+    ([zone, own]) => zone !== undefined && section(zone, own, wording),
+  );
   return page(
     language,
     `${title} ${days[0].zoneCode} · ${month}`,
