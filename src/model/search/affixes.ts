@@ -50,7 +50,9 @@ const NASALS: [firstLetters: string, nasal: string][] = [
   ['aeioughk', 'ng'],
 ];
 const SWALLOWED: Record<string, string> = {k: 'ng', p: 'm', s: 'ny', t: 'n'};
-const SUFFIXES = '(?:i|an)?(?:k?an)?(?:nya|lah|kah)?';
+const SUFFIXES = 'i?(?:k?an|nya|lah|kah)*';
+// After optional groups, \b takes several times as long to compile.
+const WORD_END = '(?!\\w)';
 
 function prefixesFor(root: string): string {
   const nasal = NASALS.find(([letters]) => letters.includes(root[0]))?.[1];
@@ -63,7 +65,7 @@ export function formsOf(root: string): Form[] {
   if (!isRoot(root)) {
     return [{before: '\\b', core: root, after: '(?:nya)?\\b'}];
   }
-  const english = /[aiou]$/.test(root) ? '' : '|e?s|e?d|ing';
+  const english = /[aiou]$/.test(root) ? '' : '|e?[sd]|ing';
   const formOf = (prefixes: string, core: string): Form => {
     const lookalikes = UNAFFIXED_WORDS.filter(
       word => word !== root && word.includes(core),
@@ -71,7 +73,7 @@ export function formsOf(root: string): Form[] {
     return {
       before: `\\b${prefixes}`,
       core,
-      after: `(?:${SUFFIXES}${english})\\b${lookalikes.join('')}`,
+      after: `(?:${SUFFIXES}${english})${WORD_END}${lookalikes.join('')}`,
     };
   };
 

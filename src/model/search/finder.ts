@@ -28,9 +28,9 @@ const shareOf = (letter: string): number =>
 
 /** Any scan costs; each first letter adds a little, and each hit far more. */
 const costOf = (anchor: string): number =>
-  0.1 +
+  0.05 +
   shareOf(anchor[0]) +
-  100 * [...anchor].reduce((share, letter) => share * shareOf(letter), 1);
+  300 * [...anchor].reduce((share, letter) => share * shareOf(letter), 1);
 
 /** Runs of letters that no doubled consonant would break. */
 function anchorsIn(core: string): string[] {
