@@ -41,7 +41,7 @@ export async function prepare(
 ): Promise<Prepared> {
   const gzipped =
     plain.length <= SMALL_BYTES
-      ? gzipSync(plain, {level: 9})
+      ? gzipSync(plain, {level: 9, chunkSize: TINY_BYTES})
       : await gzipInThread(plain, {chunkSize: 4 * SMALL_BYTES});
   const caching = {
     'cache-control': CACHE_CONTROL,
@@ -93,7 +93,8 @@ export function listPreparer(
         sliceEnd = performance.now() + SLICE_MS;
       }
     }
-    const plain = Buffer.concat([...chunks, Buffer.from(`${text}]`)]);
+    const last = Buffer.from(`${text}]`);
+    const plain = chunks.length > 0 ? Buffer.concat([...chunks, last]) : last;
     const tag = tagOf(plain);
     const prepared =
       made.get(tag) ??

@@ -1,9 +1,5 @@
 import {z} from 'zod';
-import {
-  isoDateSchema,
-  isoMonthSchema,
-  requiredText,
-} from '../../../../src/model/fields';
+import {isoMonthSchema, requiredText} from '../../../../src/model/fields';
 import {prayerDaySchema} from '../../../../src/model/prayerDay';
 import {zoneSchema} from '../../../../src/model/zone';
 import {badParameter, problemSchema, sendProblem} from '../problems';
@@ -22,7 +18,10 @@ export const timeRoutes: Routes = async (app, {served, today}) => {
       schema: {
         summary: 'The zones in force on a day',
         querystring: z.object({
-          date: isoDateSchema
+          // Not `isoDateSchema`: a refinement leaves garbage in the old heap.
+          date: z
+            .string()
+            .date('must be a real date, as YYYY-MM-DD')
             .optional()
             .describe('YYYY-MM-DD. Today in Malaysia, if left out.'),
         }),

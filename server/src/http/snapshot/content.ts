@@ -1,9 +1,16 @@
-import type {ContentKind, Verse} from '../../../../src/model/content';
+import {
+  SURAH_COUNT,
+  type ContentKind,
+  type Verse,
+} from '../../../../src/model/content';
 import type {Language} from '../../../../src/model/fields';
 import {contentKinds, mediaFieldsOf} from '../../contentKinds';
 import type {Published, QuranEdition} from '../../source';
+import type {Prepared, PrepareList} from '../prepared';
 
 export const MEDIA_PREFIX = '/media/';
+
+export type InBothLanguages = Record<Language, Prepared>;
 
 type Fields = Record<string, unknown>;
 type Quran = Published['quran'];
@@ -25,7 +32,7 @@ const translationIn = (
 ): QuranEdition | undefined => quran[language] ?? quran.ms;
 
 /** A kind's list as phones get it: Malay wherever a field is not translated. */
-export function contentList(
+function contentList(
   {content, quran}: Pick<Published, 'content' | 'quran'>,
   kind: ContentKind,
   language: Language,
@@ -60,11 +67,7 @@ export function contentList(
 }
 
 /** No verses until the Arabic is published, and no translation but a real one. */
-export function versesOf(
-  quran: Quran,
-  surah: number,
-  language: Language,
-): Verse[] {
+function versesOf(quran: Quran, surah: number, language: Language): Verse[] {
   const {verses = [], basmala} = quran.ar?.surahs[surah - 1] ?? {};
   const translated = translationIn(quran, language)?.surahs[surah - 1];
   return verses.map((arabic, index) => ({
@@ -73,4 +76,32 @@ export function versesOf(
     translation: translated?.verses[index] ?? '',
     basmala: index === 0 ? basmala : undefined,
   }));
+}
+
+export async function prepareContent(
+  published: Published,
+  kind: ContentKind,
+  publicUrl: string,
+  prepareList: PrepareList,
+): Promise<InBothLanguages> {
+  const prepareIn = (language: Language): Promise<Prepared> =>
+    prepareList(contentList(published, kind, language, publicUrl));
+  const ms = await prepareIn('ms');
+  // A list can be megabytes long, so it is not written twice for nothing.
+  const mayDiffer = published.content[kind].en.length > 0 || kind === 'surahs';
+  return {ms, en: mayDiffer ? await prepareIn('en') : ms};
+}
+
+export async function prepareVerses(
+  quran: Quran,
+  prepareList: PrepareList,
+): Promise<InBothLanguages[]> {
+  const surahs = [];
+  for (let surah = 1; surah <= SURAH_COUNT; surah++) {
+    surahs.push({
+      ms: await prepareList(versesOf(quran, surah, 'ms')),
+      en: await prepareList(versesOf(quran, surah, 'en')),
+    });
+  }
+  return surahs;
 }

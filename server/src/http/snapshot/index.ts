@@ -1,17 +1,10 @@
-import {
-  CONTENT_KINDS,
-  SURAH_COUNT,
-  type ContentKind,
-} from '../../../../src/model/content';
-import type {Language} from '../../../../src/model/fields';
+import {CONTENT_KINDS, type ContentKind} from '../../../../src/model/content';
 import type {Published} from '../../source';
 import {listPreparer, type Prepared, type PrepareList} from '../prepared';
-import {contentList, versesOf} from './content';
+import {prepareContent, prepareVerses, type InBothLanguages} from './content';
 import {indexMosques, type MosquesNear} from './mosques';
 import {prepareTimetables, type Timetables} from './timetables';
 import {prepareZones, type ZonesOn} from './zones';
-
-type InBothLanguages = Record<Language, Prepared>;
 
 /** Every reply, as of one publication. Nothing in it changes once it is made. */
 export interface Snapshot {
@@ -27,27 +20,6 @@ interface Part {
   inputs: unknown[];
   bodies: Map<string, Prepared>;
   value: unknown;
-}
-
-const inBothLanguages = async (
-  prepareList: PrepareList,
-  listIn: (language: Language) => object[],
-): Promise<InBothLanguages> => ({
-  ms: await prepareList(listIn('ms')),
-  en: await prepareList(listIn('en')),
-});
-
-async function prepareVerses(
-  quran: Published['quran'],
-  prepareList: PrepareList,
-): Promise<InBothLanguages[]> {
-  const surahs = [];
-  for (let surah = 1; surah <= SURAH_COUNT; surah++) {
-    surahs.push(
-      await inBothLanguages(prepareList, lang => versesOf(quran, surah, lang)),
-    );
-  }
-  return surahs;
 }
 
 /** Each snapshot reuses whatever has not changed since the one before. */
@@ -79,9 +51,7 @@ export function snapshotBuilder(
     for (const kind of CONTENT_KINDS) {
       const {ms, en} = published.content[kind];
       content[kind] = await part(kind, [ms, en, quran], prepareList =>
-        inBothLanguages(prepareList, language =>
-          contentList(published, kind, language, publicUrl),
-        ),
+        prepareContent(published, kind, publicUrl, prepareList),
       );
     }
     return {
