@@ -1,5 +1,6 @@
 import {truncate} from 'node:fs/promises';
 import path from 'node:path';
+import {unzipSync, zipSync} from 'fflate';
 import writeWorkbook from 'write-excel-file/universal';
 import {setUpEditor} from '../../support/database';
 import {KUALA_LUMPUR} from './records';
@@ -157,6 +158,25 @@ describe('a workbook', () => {
         isyak: '20:34',
       },
     ]);
+  });
+
+  test('with a broken formula is refused, even in an optional column', async () => {
+    const data = [
+      [...HEADINGS, 'Dhuha'],
+      ['7/1/2027', '28 Rejab 1448', ...TIMES, 1],
+    ];
+    const parts = unzipSync(await bytesOf(writeWorkbook(data)));
+    const sheet = 'xl/worksheets/sheet1.xml';
+    parts[sheet] = Buffer.from(
+      String(Buffer.from(parts[sheet])).replace(
+        /<c r="J2".*?<\/c>/,
+        '<c r="J2" t="e"><v>#REF!</v></c>',
+      ),
+    );
+    await editor.write('jadual.xlsx', Buffer.from(zipSync(parts)));
+    expect(await editor.isRefused(IMPORT)).toMatch(
+      /row 2, column Dhuha: .#REF!. is what a broken formula shows/,
+    );
   });
 
   test('that made a Gregorian date of a Hijri one is refused, by its own row number', async () => {

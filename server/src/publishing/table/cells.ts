@@ -70,6 +70,9 @@ const readList = (cell: string): string[] =>
     .map(item => item.trim().replace(/^"(.*)"$/, '$1'))
     .filter(Boolean);
 
+const FORMULA_ERROR =
+  /^#(N\/A|NAME\?|(NULL|DIV\/0|VALUE|REF|NUM|SPILL|CALC)!)$/;
+
 const READERS = new Map<z.ZodTypeAny, Reader>([
   [isoDateSchema, readDate],
   [hijriDateSchema, readHijriDate],
@@ -108,6 +111,11 @@ export function cellReader(
 ): (cell: string) => Reading {
   const read = readerFor(field, schema);
   function check(cell: string): Reading {
+    if (FORMULA_ERROR.test(cell)) {
+      return {
+        fault: 'is what a broken formula shows. Mend it, or type the value',
+      };
+    }
     try {
       const {data, error} = schema.safeParse(read(cell));
       return error

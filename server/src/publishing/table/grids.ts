@@ -1,10 +1,10 @@
 import path from 'node:path';
 import Papa from 'papaparse';
-import readWorkbook from 'read-excel-file/node';
 import type {Desk, Fields} from '../draft';
 import {decode, readBytes} from '../inputFile';
 import {Refusal} from '../problems';
 import {figure} from '../wording';
+import {readSheets} from './workbook';
 
 const MOST_TEXT_MB = 100;
 const MOST_XLSX_MB = 20;
@@ -115,11 +115,7 @@ function jsonGrids(text: string): Grid[] {
 }
 
 async function workbookGrids(bytes: Buffer, score: Score): Promise<Grid[]> {
-  const sheets = await readWorkbook(bytes).catch(() => {
-    throw new Refusal(
-      'it does not open as a workbook. Save it again as .xlsx, with no password.',
-    );
-  });
+  const sheets = await readSheets(bytes);
   return sheets.map(({sheet, data}) => ({
     ...belowHeadings(
       data.map(row => row.map(textOf)),
