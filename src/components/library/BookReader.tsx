@@ -1,6 +1,6 @@
 import {useEffect, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useCore} from '../../contexts/CoreContext';
 import {useMarkReading, useReading} from '../../hooks/useReading';
 import type {Book} from '../../model/content';
@@ -16,7 +16,7 @@ export function BookReader({book}: {book: Book}): ReactNode {
   const page = useReading('book', book.id)?.position ?? 1;
   const markPage = useMarkReading('book', book.id);
   const [startPage] = useState(page);
-  const [pageCount, setPageCount] = useState(book.pages);
+  const [pageCount, setPageCount] = useState<number>();
   const [file, setFile] = useState<{uri?: string}>();
   const {key} = bookDownload(book);
 
@@ -52,8 +52,15 @@ export function BookReader({book}: {book: Book}): ReactNode {
             setPageCount(count);
           }}
         />
+        {!pageCount && (
+          <View style={StyleSheet.absoluteFill}>
+            <Loading />
+          </View>
+        )}
       </View>
-      <Footnote>{t('books.pageOf', {page, pages: pageCount})}</Footnote>
+      <Footnote>
+        {t('books.pageOf', {page, pages: pageCount ?? book.pages})}
+      </Footnote>
     </>
   );
 }

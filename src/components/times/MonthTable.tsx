@@ -1,4 +1,4 @@
-import {useMemo, useRef, type ReactNode} from 'react';
+import {useDeferredValue, useMemo, useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import Animated, {
@@ -22,6 +22,7 @@ import {DateCell, TimesCell} from './MonthRows';
 import {measureTable} from './tableMetrics';
 
 const ROWS_ABOVE_TODAY = 2;
+const ROWS_IN_VIEW = 14;
 
 /** Opens at today. When too wide, the times scroll sideways past the pinned dates. */
 export function MonthTable({days}: {days: PrayerDay[]}): ReactNode {
@@ -46,16 +47,26 @@ export function MonthTable({days}: {days: PrayerDay[]}): ReactNode {
     0,
     days.findIndex(day => day.date === today) - ROWS_ABOVE_TODAY,
   );
+  // The rows in view are drawn first, and the rest just after.
+  const isWhole = useDeferredValue(true, false);
+  const isDrawn = (row: number): boolean =>
+    isWhole ||
+    (row >= Math.min(firstRow, days.length - ROWS_IN_VIEW) &&
+      row < firstRow + ROWS_IN_VIEW);
   const cells = (Cell: typeof DateCell): ReactNode =>
-    days.map(day => (
-      <Cell
-        key={day.date}
-        day={day}
-        hijri={shownHijri(timetable, day, hijriOffset).hijri}
-        isToday={day.date === today}
-        metrics={metrics}
-      />
-    ));
+    days.map((day, row) =>
+      !isDrawn(row) ? (
+        <View key={day.date} style={{height: metrics.rowHeight}} />
+      ) : (
+        <Cell
+          key={day.date}
+          day={day}
+          hijri={shownHijri(timetable, day, hijriOffset).hijri}
+          isToday={day.date === today}
+          metrics={metrics}
+        />
+      ),
+    );
 
   return (
     <View style={[layout.fill, layout.column]}>
