@@ -2,13 +2,13 @@ import path from 'node:path';
 import {z} from 'zod';
 
 /** What both the service and the editor's command need. */
-export interface StorageConfig {
+interface StorageConfig {
   databaseUrl: string;
   /** An absolute path. The folder may not exist yet. */
   mediaDir: string;
 }
 
-export interface ServiceConfig extends StorageConfig {
+interface ServiceConfig extends StorageConfig {
   host: string;
   port: number;
   /** The address that phones use, with no slash at its end. */

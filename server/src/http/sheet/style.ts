@@ -84,7 +84,8 @@ button:active { background: #135719; }
   th, td { padding: 0 1px; }
   tr > :first-child { padding-left: 2px; }
   thead th, .day { font-size: 2.4vw; text-align: center; }
-  td.time, .day b { font-size: 3.2vw; }
+  thead .time { width: 10.2%; }
+  td.time, .day b { font-size: 3vw; }
   td mark { padding: 2px; }
   .day b { display: block; width: auto; margin: 0; text-align: center; }
   .full { display: none; }

@@ -6,13 +6,13 @@ import {closeLives} from '../../zoneLives';
 import type {Published} from '../../source';
 import type {Prepared, PrepareList} from '../prepared';
 
-export interface Month {
+interface Month {
   days: PrayerDay[];
   json: Prepared;
 }
 
 /** All that is published under one code. */
-export interface Timetable {
+interface Timetable {
   lives: Zone[];
   /** A month that was never published has no days. */
   month(month: IsoMonth): Month | 'recalled';
