@@ -23,7 +23,7 @@ export function MissingContent({
   return (
     <Page onRefresh={result.refresh}>
       <EmptyState
-        icon={state === 'failed' ? 'cloud-off-outline' : 'tray'}
+        icon={state === 'failed' ? 'cloud-off-outline' : 'inbox-outline'}
         title={t(`state.${state}`)}
         body={t(`state.${state}Body`)}
         action={

@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText} from './AppText';
 import {layout, Row} from './Layout';
-import {Touchable} from './Touchable';
+import {TextButton} from './TextButton';
 
 interface Props {
   title: string;
@@ -21,14 +21,11 @@ export function SectionTitle({title, onSeeAll}: Props): ReactNode {
         {title}
       </AppText>
       {onSeeAll && (
-        <Touchable
+        <TextButton
+          label={t('common.seeAll')}
           aria-label={`${t('common.seeAll')}: ${title}`}
           onPress={onSeeAll}
-          style={layout.centre}>
-          <AppText variant="label" tone="primary">
-            {t('common.seeAll')}
-          </AppText>
-        </Touchable>
+        />
       )}
     </Row>
   );

@@ -8,7 +8,7 @@ import {uuid} from '../model/uuid';
 import {radii} from '../utils/theme';
 import {AppText} from './AppText';
 import {layout, Row} from './Layout';
-import {Touchable} from './Touchable';
+import {TextButton} from './TextButton';
 
 export function ToastBar(): ReactNode {
   const {t} = useTranslation();
@@ -30,16 +30,15 @@ export function ToastBar(): ReactNode {
               {toast.message}
             </AppText>
             {toast.onUndo && (
-              <Touchable
-                style={[layout.centre, styles.undo]}
+              <TextButton
+                label={t('common.undo')}
+                tone="tintBorder"
+                style={styles.undo}
                 onPress={() => {
                   close();
                   toast.onUndo?.();
-                }}>
-                <AppText variant="label" tone="tintBorder">
-                  {t('common.undo')}
-                </AppText>
-              </Touchable>
+                }}
+              />
             )}
           </Row>
         </Snackbar>

@@ -40,9 +40,6 @@ export const addDays = (date: IsoDate, days: number): IsoDate =>
 export const daysBetween = (from: IsoDate, to: IsoDate): number =>
   (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
-export const nextMidnight = (now: number): number =>
-  instantOf(malaysiaDate(now)) + DAY_MS;
-
 /** 0 is Sunday and 6 is Saturday. */
 export const weekdayOf = (date: IsoDate): number => new Date(date).getUTCDay();
 

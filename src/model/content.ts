@@ -109,7 +109,6 @@ export type QA = ContentRecords['qa'];
 export type GlossaryTerm = ContentRecords['glossary'];
 export type Supplication = ContentRecords['supplications'];
 export type Surah = ContentRecords['surahs'];
-export type Infographic = ContentRecords['infographics'];
 export type Activity = ContentRecords['activities'];
 export type AppEntry = ContentRecords['apps'];
 export type RadioProgramme = ContentRecords['radio'];

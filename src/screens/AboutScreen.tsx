@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {version} from '../../package.json';
+import {version} from '../../app.json';
 import {AppMark} from '../components/AppMark';
 import {AppText} from '../components/AppText';
 import {Column, layout} from '../components/Layout';

@@ -54,7 +54,7 @@ export function MosquesScreen({
     location
       .ask()
       .then(found => found && navigation.setParams({around: undefined}));
-  const none = !isOffline && (
+  const none = isOffline ? null : (
     <EmptyState
       icon="mosque"
       title={t(wider ? 'mosques.widen' : 'mosques.noneAtWidest')}
@@ -83,7 +83,7 @@ export function MosquesScreen({
         keyOf={({id}) => id}
         onRefresh={refresh}
         initialNumToRender={5}
-        ListEmptyComponent={isFetching ? <Loading /> : none || null}
+        ListEmptyComponent={isFetching ? <Loading /> : none}
         header={
           <Column>
             <Chips
@@ -101,12 +101,14 @@ export function MosquesScreen({
                 action={{label: t('common.retry'), onPress: refresh}}
               />
             )}
-            <MosqueMap
-              origin={origin}
-              radiusM={radiusM}
-              mosques={mosques}
-              onPick={open}
-            />
+            {items?.length !== 0 && (
+              <MosqueMap
+                origin={origin}
+                radiusM={radiusM}
+                mosques={mosques}
+                onPick={open}
+              />
+            )}
             <SearchOrigin place={position ? undefined : (picked ?? saved)} />
           </Column>
         }>

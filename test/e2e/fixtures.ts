@@ -1,11 +1,15 @@
 import {test as base} from '@playwright/test';
 import {startStandIn} from '../../dev/service';
+import {at} from '../fixtures/timetables';
 
 export {expect} from '@playwright/test';
 
+/** Each test starts on this afternoon, when the fast and the sun both show. */
+const TODAY = '2027-02-08';
+
 export const test = base.extend({
   async service({}, provide) {
-    const service = await startStandIn();
+    const service = await startStandIn({today: TODAY});
     await provide(service);
     await service.close();
   },
@@ -35,6 +39,12 @@ export const test = base.extend({
         await app.press(new RegExp(`^${town}`));
       },
     };
+    await page.addInitScript(
+      clockAhead => {
+        sessionStorage['serambi-panel'] ??= JSON.stringify({clockAhead});
+      },
+      at(`${TODAY} 16:30`) - Date.now(),
+    );
     const errors = [];
     page.on('pageerror', error => errors.push(error));
     await provide(app);

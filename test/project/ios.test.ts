@@ -94,6 +94,6 @@ test('the privacy manifest collects nothing, and says why disk space is read', (
 
 test("the version is the package's", () => {
   expect(project.getBuildProperty('MARKETING_VERSION', 'Release')).toBe(
-    JSON.parse(read('package.json')).version,
+    JSON.parse(read('app.json')).version,
   );
 });

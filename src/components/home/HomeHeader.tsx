@@ -22,9 +22,12 @@ import {Touchable} from '../Touchable';
 /** How far the times card reaches up into the header. */
 export const OVERLAP = 56;
 
+/** On less, the dates run over the artwork. */
+const SIDE_BY_SIDE_WIDTH = 340;
+
 export function HomeHeader(): ReactNode {
   const {t} = useTranslation();
-  const {colors, isCramped} = useTheme();
+  const {colors, width, scale} = useTheme();
   const navigation = useNavigation();
   const text = useDateText();
   const today = useToday();
@@ -57,7 +60,12 @@ export function HomeHeader(): ReactNode {
         </Svg>
       </View>
       <View style={[layout.column, styles.content]}>
-        <View aria-hidden style={[styles.artwork, isCramped && styles.faint]}>
+        <View
+          aria-hidden
+          style={[
+            styles.artwork,
+            width < SIDE_BY_SIDE_WIDTH * scale && styles.faint,
+          ]}>
           <Mosque width={156} height={110} />
         </View>
         <Row style={layout.apart}>

@@ -11,7 +11,7 @@ import {sectionIcons, type Section} from '../sectionIcons';
 import {Touchable} from '../Touchable';
 
 /** What the longest one-word label needs, at normal text size. */
-const TILE_WIDTH = 76;
+const TILE_WIDTH = 86;
 const SECTIONS = Object.keys(sectionIcons) as Section[];
 
 export function TileGrid(): ReactNode {

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import type {Place} from '../../model/place';
 import {AppText} from '../AppText';
 import {layout, Row} from '../Layout';
-import {Touchable} from '../Touchable';
+import {TextButton} from '../TextButton';
 
 /** Says where distances are measured from: a place, or else the phone. */
 export function SearchOrigin({place}: {place?: Place}): ReactNode {
@@ -18,13 +18,10 @@ export function SearchOrigin({place}: {place?: Place}): ReactNode {
       <AppText variant="detail" tone="muted" style={layout.shrink}>
         {origin ? t('mosques.fromPlace', {origin}) : t('mosques.fromPosition')}
       </AppText>
-      <Touchable
+      <TextButton
+        label={t('mosques.pickTown')}
         onPress={() => navigation.navigate('TownPicker')}
-        style={layout.centre}>
-        <AppText variant="label" tone="primary">
-          {t('mosques.pickTown')}
-        </AppText>
-      </Touchable>
+      />
     </Row>
   );
 }
