@@ -6,7 +6,8 @@ import {
   type ReactNode,
 } from 'react';
 import {I18nextProvider} from 'react-i18next';
-import {keepCurrent, openCore, type Core} from '../services/core';
+import {coreOf, type Core} from '../services/core';
+import {keepCurrent} from '../services/upkeep';
 import type {Services} from '../types/services';
 import {requiredContext} from './requiredContext';
 
@@ -35,7 +36,7 @@ export function CoreProvider({
   const [queries] = useState(createQueries);
 
   useEffect(() => {
-    openCore(services).then(setCore);
+    coreOf(services).then(setCore);
     const stop = services.clock.onForeground(() =>
       queries.refetchQueries({type: 'active'}, {cancelRefetch: false}),
     );

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {addDays, type IsoDate} from './calendar';
-import type {Position} from './geo';
+import {distanceBetween, type Position} from './geo';
 import type {PrayerDay} from './prayerDay';
 import {
   centreOf,
@@ -14,6 +14,7 @@ import {
 } from './zone';
 
 const SHORT_NAME = 28;
+const ANOTHER_PLACE_M = 25_000;
 
 const placeSchema = z.object({
   zone: zoneSchema.omit({towns: true}),
@@ -70,6 +71,15 @@ export function endBefore(
   return [...places.slice(0, index), toPlace(zone, place.town)];
 }
 
+/**
+ * A service with no `validFrom` gives one sign of a reused code: both the name
+ * and the centre are another place's.
+ */
+export const isSameZone = (a: Zone, b: Zone): boolean =>
+  lifeKey(a) === lifeKey(b) &&
+  (a.name === b.name ||
+    distanceBetween(centreOf(a), centreOf(b)) < ANOTHER_PLACE_M);
+
 /** Brings the saved places in line with the zones that the service has today. */
 export function reconcile(
   places: Place[],
@@ -77,7 +87,7 @@ export function reconcile(
   today: IsoDate,
 ): Place[] {
   for (const [index, place] of places.entries()) {
-    const listed = zones.find(zone => lifeKey(zone) === lifeKey(place.zone));
+    const listed = zones.find(zone => isSameZone(zone, place.zone));
     if (listed) {
       // A successor was confirmed for one date, and lapses if that date moves.
       const successors =

@@ -39,6 +39,8 @@ export interface ReminderPlan {
   alerts: DueReminder[][];
   /** When to ask the user to open the app, as nothing is scheduled beyond. */
   closingAt?: number;
+  /** The last day whose reminders are all there. */
+  until?: IsoDate;
 }
 
 export function planReminders(
@@ -65,19 +67,28 @@ export function planReminders(
         at: instantOf(day.date, day[prayer]) - offsetMin * MINUTE_MS,
       })),
     )
-    .filter(({at}) => at <= now + WEEK_DAYS * DAY_MS)
+
     .sort((a, b) => a.at - b.at);
 
-  const coming = due.filter(({at}) => at > now);
+  const coming = due.filter(
+    ({at}) => at > now && at <= now + WEEK_DAYS * DAY_MS,
+  );
   const alerts = [...groupBy(coming, ({at}) => at).values()].slice(
     0,
     MAX_ALERTS,
   );
   // The refill that follows the very last alert must leave its notice standing.
-  const last = alerts.at(-1)?.at(-1) ?? due.at(-1);
+  const last = alerts.at(-1)?.at(-1) ?? due.filter(({at}) => at <= now).at(-1);
   const closingAt = last && instantOf(last.date, last.time) + CLOSING_DELAY_MS;
+  const isCutShort = due.some(
+    ({date, at}) => date === last?.date && at > last.at,
+  );
   return {
     alerts,
+    until:
+      last && alerts.length > 0
+        ? addDays(last.date, isCutShort ? -1 : 0)
+        : undefined,
     closingAt: closingAt && closingAt > now ? closingAt : undefined,
   };
 }

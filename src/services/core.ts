@@ -1,20 +1,34 @@
-import {malaysiaDate} from '../model/calendar';
-import type {Unsubscribe} from '../types/device';
+import type {i18n} from 'i18next';
 import type {Services} from '../types/services';
+import {createApi, type Api} from './api/client';
 import {createPlayer, type Player} from './audio/player';
 import {createLibrary, type Library} from './content/library';
 import {createDownloads, type Downloads} from './downloads/downloads';
-import {openEssentials, type Essentials} from './essentials';
 import {createLocationFinder, type LocationFinder} from './location';
+import {createScheduler, type Scheduler} from './notifications/scheduler';
 import {createListCache} from './storage/listCache';
+import {createPersonal, type Personal} from './storage/personal';
+import {createRecords} from './storage/records';
 import type {Store} from './store';
 import {createTasbih, type Tasbih} from './tasbih';
 import {createTicker} from './ticker';
+import {createPrayerTimes, type PrayerTimes} from './timetable/prayerTimes';
+import {
+  createZoneDirectory,
+  type ZoneDirectory,
+} from './timetable/zoneDirectory';
+import {createTranslator} from './translator';
 
 /** The whole app but for its screens. */
-export interface Core extends Essentials {
+export interface Core {
   device: Services;
+  api: Api;
+  personal: Personal;
   ticker: Store<number>;
+  translator: i18n;
+  zones: ZoneDirectory;
+  prayerTimes: PrayerTimes;
+  scheduler: Scheduler;
   location: LocationFinder;
   tasbih: Tasbih;
   library: Library;
@@ -22,21 +36,38 @@ export interface Core extends Essentials {
   player: Player;
 }
 
-export async function openCore(device: Services): Promise<Core> {
-  const essentials = await openEssentials(device);
-  const {api, records, personal} = essentials;
+/** Reads what the first screen needs from storage. It makes no request. */
+async function openCore(device: Services): Promise<Core> {
   const {clock} = device;
-  const downloads = createDownloads(device.files, api);
-  // These grow with the years, so the first screen does not wait for them.
-  [personal.sessions, personal.bookmarks, personal.readings, downloads].forEach(
-    store => store.load(),
+  const api = createApi(device.content);
+  const records = createRecords(device.storage);
+  const personal = createPersonal(records);
+  const {settings, places, reminders, counter} = personal;
+  await Promise.all(
+    [settings, places, reminders, counter].map(store => store.load()),
   );
+
+  const prayerTimes = createPrayerTimes({api, records, places, clock});
+  await prayerTimes.load();
+
+  const translator = createTranslator(settings);
+  const downloads = createDownloads(device.files, api);
   return {
-    ...essentials,
     device,
+    api,
+    personal,
+    translator,
+    prayerTimes,
     downloads,
     ticker: createTicker(clock),
-    location: createLocationFinder(device, personal.settings),
+    zones: createZoneDirectory({api, records, places, clock}),
+    scheduler: createScheduler({
+      device,
+      personal,
+      translator,
+      timetable: prayerTimes.timetable,
+    }),
+    location: createLocationFinder(device, settings),
     tasbih: createTasbih(device, personal),
     library: createLibrary({
       api,
@@ -48,31 +79,14 @@ export async function openCore(device: Services): Promise<Core> {
   };
 }
 
-/** Keeps the zones, the times and the reminders current while the app is open. */
-export function keepCurrent({
-  device,
-  personal,
-  ticker,
-  zones,
-  prayerTimes,
-  scheduler,
-}: Core): Unsubscribe {
-  let today = '';
-  function catchUp(): void {
-    today = malaysiaDate(device.clock.now());
-    zones.refresh();
-    prayerTimes.sync();
-    prayerTimes.load().then(scheduler.renew);
-  }
+const cores = new WeakMap<Services, Promise<Core>>();
 
-  const subscriptions = [
-    device.clock.onForeground(catchUp),
-    ticker.subscribe(() => malaysiaDate(ticker.get()) !== today && catchUp()),
-    personal.places.subscribe(prayerTimes.sync),
-    ...[personal.settings, personal.reminders, prayerTimes.timetable].map(
-      store => store.subscribe(scheduler.reschedule),
-    ),
-  ];
-  catchUp();
-  return () => subscriptions.forEach(stop => stop());
+/**
+ * One core for each phone. Android can remount the screens or run a background
+ * task while the app lives on, and a second core would disagree with the first.
+ */
+export function coreOf(device: Services): Promise<Core> {
+  const core = cores.get(device) ?? openCore(device);
+  cores.set(device, core);
+  return core;
 }

@@ -109,6 +109,17 @@ test('a full cache makes way for a bookmark and a count, and then comes again', 
   expect((await openList()).items).toHaveLength(619);
 });
 
+test('the list that downloads are opened from is the last to make way', async () => {
+  phone.service.content.qa = longAnswers().slice(0, 2);
+  await openList();
+  await openList(contentResource('books'));
+  phone.storage.capacity = phone.storage.used();
+  await core.personal.bookmarks.put(bookmark);
+  expect(
+    [...phone.storage.rows.keys()].filter(key => key.startsWith('list')),
+  ).toEqual(['list:books:ms']);
+});
+
 test('a malformed record costs only itself, and its list does not pass for whole', async () => {
   phone.service.content.qa = [
     answer('a', 'A?'),

@@ -1,6 +1,6 @@
 import {toPlace} from '../../src/model/place';
 import {createApi} from '../../src/services/api/client';
-import {openCore} from '../../src/services/core';
+import {coreOf} from '../../src/services/core';
 import {createFakePhone} from '../fakes/phone';
 import {faults} from '../fakes/service';
 import {kotaKinabalu} from '../fixtures/zones';
@@ -31,7 +31,7 @@ test('a warm start has the times before any request is made', async () => {
   const phone = createFakePhone();
   await startCore(phone);
   phone.service.requests = [];
-  expect(dayIn(await openCore(phone.services())).maghrib).toBe('19:19');
+  expect(dayIn(await coreOf(phone.services())).maghrib).toBe('19:19');
   expect(phone.service.requests).toEqual([]);
 });
 
@@ -109,7 +109,7 @@ test('a recalled month goes, with its reminders, until it is published again', a
     statusIn(core).absence,
     phone.notifications.triggers(),
   ]).toEqual([undefined, 'recalled', []]);
-  expect(dayIn(await openCore(phone.services()))).toBeUndefined();
+  expect(dayIn(await coreOf(phone.services()))).toBeUndefined();
 
   phone.service.fault = undefined;
   expect(dayIn(await startCore(phone)).maghrib).toBe('19:19');

@@ -1,6 +1,6 @@
 import {toPlace} from '../../src/model/place';
 import {PRAYERS} from '../../src/model/prayerDay';
-import {refillReminders} from '../../src/services/essentials';
+import {refillReminders} from '../../src/services/upkeep';
 import {createFakePhone} from '../fakes/phone';
 import {faults} from '../fakes/service';
 import {at} from '../fixtures/timetables';
@@ -101,6 +101,26 @@ test('a change of zone leaves none for the old one, though the new times fail to
   expect(triggers()).toEqual([]);
 });
 
+test('a recall learnt in the background holds when the app, still alive, comes back offline', async () => {
+  const {phone, core, triggers} = await withReminders({maghrib: 0});
+  phone.service.fault = () => ({status: 410, body: '{}'});
+  jest.setSystemTime(at('2027-01-07 16:45'));
+  await refillReminders(core.device);
+  phone.service.fault = faults.unreachable;
+  phone.wake();
+  await pass();
+  expect([
+    core.prayerTimes.timetable.get().get('2027-01-07'),
+    triggers(),
+  ]).toEqual([undefined, []]);
+});
+
+test('"until" is the last day that has all its reminders', async () => {
+  const {core, triggers} = await withReminders({imsak: 0, maghrib: 0});
+  expect(triggers().at(-2).id).toBe('WLY01:2027-01-14:imsak');
+  expect(core.scheduler.state.get().until).toBe('2027-01-13');
+});
+
 describe('when the app stays closed', () => {
   async function stayClosed(platform, deliveries, fault = faults.unreachable) {
     const {phone, triggers} = await withReminders(
@@ -127,11 +147,11 @@ describe('when the app stays closed', () => {
     expect(notifications.triggers()).toHaveLength(8);
   });
 
-  test('Android learns of a recall within a day, and asks no more often', async () => {
+  test('Android learns of a recall at the next reminder', async () => {
     const recall = url => url.endsWith('2027-01') && {status: 410, body: '{}'};
     const {notifications, service} = await stayClosed('android', 20, recall);
     expect([notifications.shown.length, notifications.triggers()]).toEqual([
-      2,
+      1,
       [],
     ]);
     expect(service.requests.filter(({status}) => status === 410)).toHaveLength(

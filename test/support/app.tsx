@@ -25,7 +25,7 @@ export async function launch(phone = createFakePhone(), changes = {}) {
     screen.unmount();
   }
   isRunning = true;
-  render(<App services={{...phone.services(), ...changes}} />);
+  render(<App services={Object.assign(phone.services(), changes)} />);
   await pass();
   return phone;
 }

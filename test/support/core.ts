@@ -1,4 +1,5 @@
-import {keepCurrent, openCore} from '../../src/services/core';
+import {coreOf} from '../../src/services/core';
+import {keepCurrent} from '../../src/services/upkeep';
 
 const running = new Set<() => void>();
 
@@ -15,7 +16,7 @@ export const pass = (milliseconds = 0) =>
 /** Starts the app with no screens, ending any earlier run. */
 export async function startCore(phone) {
   killApp();
-  const core = await openCore(phone.services());
+  const core = await coreOf(phone.services());
   running.add(keepCurrent(core));
   await pass();
   return core;

@@ -3,7 +3,7 @@ import {AppRegistry} from 'react-native';
 import TrackPlayer from 'react-native-track-player';
 import {name} from '../../../app.json';
 import type {Services} from '../../types/services';
-import {refillReminders} from '../essentials';
+import {refillReminders} from '../upkeep';
 import {playbackService} from './audio';
 
 /** Tells the system what to run: the screens, and two background tasks. */

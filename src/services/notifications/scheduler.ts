@@ -16,7 +16,7 @@ export interface ScheduleState {
   isPermitted: boolean;
   isExact: boolean;
   hasFailed: boolean;
-  /** The day of the last reminder scheduled. */
+  /** The last day whose reminders are all scheduled. */
   until?: IsoDate;
 }
 
@@ -97,7 +97,7 @@ export function createScheduler({
       isPermitted,
       isExact,
       hasFailed: false,
-      until: plan.alerts.at(-1)?.[0].date,
+      until: plan.until,
     };
   }
 

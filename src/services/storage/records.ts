@@ -5,8 +5,15 @@ const FORMAT_VERSION = 1;
 
 export const LIST_PREFIX = 'list:';
 export const LIST_PART_PREFIX = 'list-part:';
-/** What can be fetched again, in the order in which it makes room. */
-const EXPENDABLE = [LIST_PART_PREFIX, LIST_PREFIX];
+/**
+ * What can be fetched again, in the order in which it makes room. The books and
+ * surahs go last, as downloads are opened from their lists.
+ */
+const EXPENDABLE = [
+  /^list-part:(?!books:|surahs:)/,
+  /^list:(?!books:|surahs:)/,
+  /^list(-part)?:/,
+];
 
 export type Schema<T> = z.ZodType<T, z.ZodTypeDef, unknown>;
 
@@ -35,11 +42,12 @@ export function createRecords(storage: KeyValueStorage): Records {
       }
     },
     async write(key, data) {
-      for (const prefix of EXPENDABLE) {
+      for (const kind of EXPENDABLE) {
         try {
           return await records.writeIfRoom(key, data);
         } catch {
-          await records.remove(await records.keys(prefix));
+          const keys = await records.keys('list');
+          await records.remove(keys.filter(each => kind.test(each)));
         }
       }
       return records.writeIfRoom(key, data);

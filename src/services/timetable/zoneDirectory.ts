@@ -3,11 +3,12 @@ import {malaysiaDate, type IsoDate} from '../../model/calendar';
 import {isoDateSchema} from '../../model/fields';
 import {
   hasEnded,
+  isSameZone,
   pendingChange,
   reconcile,
   type Place,
 } from '../../model/place';
-import {lifeKey, zoneSchema, type Zone} from '../../model/zone';
+import {zoneSchema, type Zone} from '../../model/zone';
 import type {Clock} from '../../types/device';
 import type {Api} from '../api/client';
 import type {Records} from '../storage/records';
@@ -42,11 +43,9 @@ export function zonesOn(
   date: IsoDate,
 ): KnownZones {
   // A saved place may know of an end that the cached list does not.
-  const ended = places
-    .filter(({zone}) => hasEnded(zone, date))
-    .map(({zone}) => lifeKey(zone));
+  const ended = places.filter(({zone}) => hasEnded(zone, date));
   const lives = (zone: Zone): boolean =>
-    !hasEnded(zone, date) && !ended.includes(lifeKey(zone));
+    !hasEnded(zone, date) && !ended.some(place => isSameZone(place.zone, zone));
   const isOutdated = !current?.zones.every(lives);
   const list =
     isOutdated && upcoming?.date && upcoming.date <= date ? upcoming : current;
