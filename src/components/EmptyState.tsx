@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {ActivityIndicator} from 'react-native-paper';
 import {themed} from '../contexts/ThemeContext';
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {radii, spacing} from '../utils/theme';
 import {AppText} from './AppText';
 import {Button} from './Button';
@@ -20,12 +21,13 @@ interface Props {
 
 export function EmptyState({icon, title, body, action}: Props): ReactNode {
   const styles = useStyles();
+  useAnnouncement(title);
   return (
-    <Column style={[layout.centre, styles.state]}>
+    <Column aria-live="polite" style={[layout.centre, styles.state]}>
       <View style={[layout.centre, styles.disc]}>
         <Icon name={icon} size={36} />
       </View>
-      <AppText aria-live="polite" variant="subtitle" tone="title" centred>
+      <AppText variant="subtitle" tone="title" centred>
         {title}
       </AppText>
       {body && (

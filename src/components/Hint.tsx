@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {themed} from '../contexts/ThemeContext';
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {radii, spacing} from '../utils/theme';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
@@ -21,6 +22,7 @@ interface Props {
 /** An amber note on something that needs the user's attention. */
 export function Hint({icon, message, action}: Props): ReactNode {
   const styles = useStyles();
+  useAnnouncement(message);
   return (
     <View role="alert" aria-live="polite" style={styles.hint}>
       <Icon name={icon} size={20} tone="onNotice" />

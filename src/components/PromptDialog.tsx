@@ -3,6 +3,7 @@ import {StyleSheet} from 'react-native';
 import {TextInput, type TextInputProps} from 'react-native-paper';
 import type {z} from 'zod';
 import {useTheme} from '../contexts/ThemeContext';
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {radii} from '../utils/theme';
 import {typeAt} from '../utils/typography';
 import {AppDialog} from './AppDialog';
@@ -67,6 +68,7 @@ export function PromptDialog<T>({
   const isSubmitting = useRef(false);
   const parsed = schema.safeParse(typed);
   const isRefused = hasTried && !parsed.success;
+  useAnnouncement(isRefused ? error : undefined);
 
   async function submit(): Promise<void> {
     setHasTried(true);
@@ -93,7 +95,11 @@ export function PromptDialog<T>({
           onSubmitEditing={submit}
         />
         {isRefused && (
-          <AppText role="alert" variant="detail" tone="error">
+          <AppText
+            role="alert"
+            accessibilityLiveRegion="polite"
+            variant="detail"
+            tone="error">
             {error}
           </AppText>
         )}

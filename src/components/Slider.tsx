@@ -36,7 +36,8 @@ export function Slider({
   return (
     <View
       accessible
-      role="slider"
+      // Unlike `role`, this gives VoiceOver its swipe up and down.
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={Math.round(max)}

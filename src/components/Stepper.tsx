@@ -1,5 +1,6 @@
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
 import {layout, Row} from './Layout';
@@ -21,13 +22,17 @@ export function Stepper({
   onChange,
 }: Props): ReactNode {
   const {t} = useTranslation();
-  const move = (steps: number): void =>
+  const [hasMoved, setMoved] = useState(false);
+  useAnnouncement(hasMoved ? valueText : undefined);
+  function move(steps: number): void {
+    setMoved(true);
     onChange(
       Math.max(
         range.min,
         Math.min(range.max, Number((value + steps * range.step).toFixed(2))),
       ),
     );
+  }
   return (
     <Row>
       <IconButton
@@ -37,7 +42,7 @@ export function Stepper({
         onPress={() => move(-1)}
       />
       <AppText
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         variant="strong"
         tone="time"
         centred

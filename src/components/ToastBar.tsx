@@ -4,6 +4,7 @@ import {StyleSheet} from 'react-native';
 import {Portal, Snackbar} from 'react-native-paper';
 import {useStore} from '../contexts/storeContext';
 import {useToast} from '../contexts/ToastContext';
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {uuid} from '../model/uuid';
 import {radii} from '../utils/theme';
 import {AppText} from './AppText';
@@ -16,6 +17,7 @@ export function ToastBar(): ReactNode {
   const toast = useStore(store);
   // Each toast gets its full time, and a place above any open dialog.
   const key = useMemo(() => toast && uuid(), [toast]);
+  useAnnouncement(toast?.message);
   const close = (): void => store.set(undefined);
   return (
     toast && (

@@ -46,6 +46,8 @@ export function StackNavigator(): ReactNode {
       screenLayout={guardScreen}
       screenOptions={{
         headerShown: false,
+        // Otherwise, on iOS, dragging a slider to the right goes back.
+        fullScreenGestureEnabled: false,
         animation: reducesMotion ? 'none' : 'default',
       }}>
       {hasPlace ? (

@@ -1,5 +1,5 @@
-import {useNavigation} from '@react-navigation/native';
-import {useState, type ReactNode} from 'react';
+import {useNavigation, useNavigationState} from '@react-navigation/native';
+import {useEffect, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IconButton} from '../components/IconButton';
 import {Page} from '../components/Page';
@@ -32,8 +32,12 @@ export function PrayerTimesScreen(): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
-  // Unset while on the current month, so that the screen turns with the calendar.
+  const isOpenTab = useNavigationState(
+    ({routes, index}) => routes[index].name === 'PrayerTimes',
+  );
   const [other, setOther] = useState<IsoMonth>();
+  // Whoever comes back later expects this month, and could misread another for it.
+  useEffect(() => setOther(undefined), [today, isOpenTab]);
   const month = other ?? monthOf(today);
   const days = useMonth(month);
   const date = other ? (days[0]?.date ?? `${month}-01`) : today;
@@ -57,7 +61,7 @@ export function PrayerTimesScreen(): ReactNode {
         }
       />
       {days.length > 0 ? (
-        <MonthTable key={month} days={days} />
+        <MonthTable key={month + today} days={days} />
       ) : (
         <Page>
           <MissingTimes date={date} />

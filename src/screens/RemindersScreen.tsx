@@ -6,19 +6,23 @@ import {Page} from '../components/Page';
 import {ReminderCard} from '../components/reminders/ReminderCard';
 import {ReminderHints} from '../components/reminders/ReminderHints';
 import {Screen} from '../components/Screen';
+import {ZoneChangeNotice} from '../components/zones/ZoneChangeNotice';
 import {useToday} from '../hooks/useClock';
 import {useDateText} from '../hooks/useDateText';
 import {useReminders} from '../hooks/useReminders';
 import {useTimetable} from '../hooks/useTimetable';
+import {addDays} from '../model/calendar';
 
 export function RemindersScreen(): ReactNode {
   const {t} = useTranslation();
   const text = useDateText();
   const state = useReminders();
-  const day = useTimetable().get(useToday());
+  const timetable = useTimetable();
+  const today = useToday();
+  const day = timetable.get(today);
   const {reminders, until} = state;
   const idle =
-    reminders.some(({enabled}) => enabled) && !day
+    reminders.some(({enabled}) => enabled) && !timetable.has(addDays(today, 1))
       ? 'reminders.noTimes'
       : 'reminders.intro';
   return (
@@ -28,6 +32,7 @@ export function RemindersScreen(): ReactNode {
         <AppText aria-live="polite" variant="detail">
           {until ? t('reminders.until', {date: text.fullDate(until)}) : t(idle)}
         </AppText>
+        <ZoneChangeNotice />
         {reminders.map(reminder => (
           <ReminderCard
             key={reminder.prayer}

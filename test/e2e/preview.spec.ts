@@ -54,3 +54,29 @@ test('a test reminder comes as the browser’s notification', async ({
   await expect(page.getByText(/^Scheduled until/)).toBeVisible();
   await expect(page.getByText('Notified: Test notification')).toBeVisible();
 });
+
+test('twenty taps with overlapping thumbs count twenty', async ({
+  page,
+  context,
+  app,
+}) => {
+  await app.start();
+  await app.press('Tasbih');
+  const {x, y} = await app.button(/^Count/).boundingBox();
+  const [left, right] = [120, 240].map((across, id) => ({
+    id,
+    x: x + across,
+    y: y + 140,
+  }));
+  const devtools = await context.newCDPSession(page);
+  const strokes = [
+    ['touchStart', [left]],
+    ['touchStart', [left, right]],
+    ['touchEnd', [left]],
+    ['touchEnd', [right]],
+  ];
+  for (const [type, touchPoints] of Array(10).fill(strokes).flat()) {
+    await devtools.send('Input.dispatchTouchEvent', {type, touchPoints});
+  }
+  await expect(app.button('Count: 20 of 33')).toBeVisible();
+});

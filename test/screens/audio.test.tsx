@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {createFakePhone} from '../fakes/phone';
 import {programme} from '../fixtures/content';
 import {
   happen,
@@ -56,6 +57,9 @@ test('a verse jumped to is marked, and reading continues there after a restart',
   await launch(phone);
   await press('Quran');
   await press('Al-Baqarah, verse 255');
+  await press('Play');
+  await press('Back');
+  await press('Playing');
   expect(
     screen.getByRole('button', {name: 'Verse 255, last read'}),
   ).toBeOnTheScreen();
@@ -71,6 +75,19 @@ test('a small bar controls the sound from other screens', async () => {
   await press('Stop');
   seesNo('Al-Fatihah');
   expect(phone.speaker.track).toBeUndefined();
+});
+
+test('when Android remounts the screens, they find the sound still playing', async () => {
+  const phone = createFakePhone();
+  const services = phone.services();
+  phone.services = () => services;
+  await launch(phone);
+  await press('Quran');
+  await press(/Al-Fatihah/);
+  await press('Play');
+  await launch(phone);
+  await press('Stop');
+  expect(phone.speaker.isAudible()).toBe(false);
 });
 
 test('the radio says what is on, and "Stream unavailable" after 15 s of buffering', async () => {

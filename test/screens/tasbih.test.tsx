@@ -1,4 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 import {createFakePhone} from '../fakes/phone';
 import {row} from '../fakes/storage';
 import {happen, launch, pass, press, sees, seesNo, type} from '../support/app';
@@ -98,7 +99,27 @@ test('on a full disk the save is seen to fail, and neither count nor label is lo
   await press('Save');
   await answer('Label', 'Evening');
   sees(/could not be saved/);
+  expect(
+    AccessibilityInfo.announceForAccessibilityWithOptions.mock.lastCall[0],
+  ).toMatch(/could not be saved/);
   phone.storage.capacity = Infinity;
   await press('Save');
   sees('Evening – 5');
+});
+
+test('two thumbs that overlap count twice', async () => {
+  await openTasbih();
+  const beads = screen.getByRole('button', {name: /^Count:/});
+  for (const [event, down] of [
+    ['touchStart', 1],
+    ['touchStart', 2],
+    ['touchEnd', 1],
+    ['press', 0],
+    ['touchEnd', 0],
+  ]) {
+    await happen(() =>
+      fireEvent(beads, event, {nativeEvent: {touches: Array(down)}}),
+    );
+  }
+  sees('2');
 });

@@ -115,3 +115,21 @@ test('settings take effect at once, and are there after a restart', async () => 
   sees('Tarikh Hijrah dilaraskan −1');
   expect(screen.getByText('29 Syaaban 1448')).toHaveStyle({fontSize: 22 * 1.1});
 });
+
+test('Prayer Times comes back on this month, after another tab or on another day', async () => {
+  const phone = await launch();
+  const leaves = [
+    () => press('Home', 'tab'),
+    () => happen(() => phone.wake('2027-01-09 12:00')),
+  ];
+  for (const leave of leaves) {
+    await press('Prayer Times', 'tab');
+    await press('Next month');
+    await press(/^Monday, 1 February/);
+    await press('Back');
+    sees('February 2027');
+    await leave();
+    await press('Prayer Times', 'tab');
+    sees('January 2027');
+  }
+});

@@ -124,3 +124,28 @@ test('a change that is taken back takes the move with it', async () => {
   sees('Kuching · SWK08');
   seesNo(/has changed/);
 });
+
+test('a service that gives no validFrom cannot turn Kuching into Sibu either', async () => {
+  const phone = await kuchingInDecember();
+  const zones = [sibu, newKuching].map(zone => ({
+    ...zone,
+    validFrom: undefined,
+    towns: undefined,
+  }));
+  Object.assign(phone.service, {
+    zones,
+    days: zones.flatMap(zone => daysOf(zone)),
+  });
+  await openOnNewYearsDay(phone);
+  seesNo(/18:36/);
+  expect(titles(phone)).toEqual([]);
+  await press('Use SWK12');
+  sees('Next · Maghrib 18:45');
+});
+
+test('Reminders says why there are none once the zone has ended', async () => {
+  await openOnNewYearsDay(await toldOfChange());
+  await press('Settings', 'tab');
+  await press('Reminders');
+  [/no prayer times to schedule/, 'Use SWK12'].forEach(sees);
+});

@@ -5,6 +5,8 @@ import {StyleSheet, View} from 'react-native';
 import {useCore} from '../../contexts/CoreContext';
 import {usePlayerState} from '../../contexts/PlayerContext';
 import {themed} from '../../contexts/ThemeContext';
+import {useReading} from '../../hooks/useReading';
+import {idOf} from '../../model/content';
 import {isSounding} from '../../services/audio/player';
 import {radii, spacing} from '../../utils/theme';
 import {AppText} from '../AppText';
@@ -21,6 +23,10 @@ export function MiniPlayer(): ReactNode {
   const styles = useStyles();
   const {player} = useCore();
   const {sound, status} = usePlayerState();
+  const verse = useReading(
+    'surah',
+    sound?.kind === 'surah' ? idOf(sound.surah) : undefined,
+  )?.position;
   if (!sound || status === 'stopped') {
     return null;
   }
@@ -28,7 +34,7 @@ export function MiniPlayer(): ReactNode {
   const action = isSounding(status) ? 'pause' : 'play';
   const destination = isRadio
     ? StackActions.push('Radio')
-    : StackActions.push('Surah', {number: sound.surah.number});
+    : StackActions.push('Surah', {number: sound.surah.number, verse});
 
   return (
     <View style={[layout.column, styles.margin]}>

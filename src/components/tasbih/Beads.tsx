@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, StyleSheet} from 'react-native';
 import {useCore} from '../../contexts/CoreContext';
@@ -14,12 +14,21 @@ export function Beads({count, target}: Counter): ReactNode {
   const {tasbih} = useCore();
   const attempt = useAttempt();
   const {width} = useTheme();
+  const tap = (): unknown => attempt(tasbih.tap());
+  // Two thumbs that overlap make one press, so each is counted as it lifts.
+  const overlaps = useRef(false);
   const outOf = t('tasbih.outOf', {target});
   return (
     <Pressable
       role="button"
       aria-label={`${t('tasbih.count')}: ${count} ${outOf}`}
-      onPress={() => attempt(tasbih.tap())}
+      onTouchStart={({nativeEvent}) =>
+        (overlaps.current = nativeEvent.touches.length > 1)
+      }
+      onTouchEnd={() => overlaps.current && tap()}
+      onPress={event =>
+        (overlaps.current && event.nativeEvent.touches) || tap()
+      }
       style={({pressed}) => [styles.area, pressed && styles.pressed]}>
       <ProgressRing
         size={Math.min(280, width - 56)}

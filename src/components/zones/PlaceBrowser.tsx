@@ -1,5 +1,6 @@
 import {useMemo, useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useBackKey} from '../../hooks/useBackKey';
 import {groupBy, sortBy} from '../../model/lists';
 import type {Place} from '../../model/place';
 import {createPlaceSearch} from '../../model/placeSearch';
@@ -33,6 +34,7 @@ export function PlaceBrowser({
   const {t} = useTranslation();
   const [query, setQuery] = useState('');
   const [state, setState] = useState<string>();
+  useBackKey(state !== undefined, () => setState(undefined));
   const search = useMemo(() => createPlaceSearch(zones), [zones]);
   const states = useMemo(
     () =>

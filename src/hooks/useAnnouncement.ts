@@ -1,0 +1,13 @@
+import {useEffect} from 'react';
+import {AccessibilityInfo, Platform} from 'react-native';
+
+/** Has VoiceOver say a message when it appears or changes: iOS has no live regions. */
+export function useAnnouncement(message: string | undefined): void {
+  useEffect(() => {
+    if (message && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, {
+        queue: true,
+      });
+    }
+  }, [message]);
+}
