@@ -15,7 +15,11 @@ export type Collections = {
   /** Keyed `WLY01/2027-01-07`. */
   'prayer-times': PrayerDay;
   /** First days that an editor set, which outrank any file. Keyed `1448-10`. */
-  'hijri-months': {firstDay: IsoDate};
+  'hijri-months': {
+    firstDay: IsoDate;
+    /** Where the month began before a change to an earlier one pushed it. */
+    pushedFrom?: IsoDate;
+  };
   mosques: Mosque;
   /** Keyed `ar`, `ms` and `en`. */
   quran: QuranEdition;

@@ -58,6 +58,12 @@ export function firstDaysOf(days: Iterable<Dated>): FirstDays {
   return firstDays;
 }
 
+/** The day nearest to `wanted` that can follow a month begun on `began`. */
+export function nearestNextFirstDay(began: IsoDate, wanted: IsoDate): IsoDate {
+  const length = daysBetween(began, wanted);
+  return addDays(began, Math.min(Math.max(length, SHORT_MONTH), LONG_MONTH));
+}
+
 /** Moves a month's first day, and as few later ones as keeps each 29 or 30 days. */
 export function moveMonth(
   firstDays: FirstDays,
@@ -70,12 +76,9 @@ export function moveMonth(
   const moved = new Map(firstDays).set(month, firstDay);
   const next = hijriMonthAfter(month);
   const nextFirstDay = firstDays.get(next);
-  if (!nextFirstDay) {
-    return moved;
-  }
-  const length = daysBetween(firstDay, nextFirstDay);
-  const allowed = Math.min(Math.max(length, SHORT_MONTH), LONG_MONTH);
-  return moveMonth(moved, next, addDays(firstDay, allowed));
+  return nextFirstDay
+    ? moveMonth(moved, next, nearestNextFirstDay(firstDay, nextFirstDay))
+    : moved;
 }
 
 /** A month's first day if it is known, or else within a day by its neighbour's. */

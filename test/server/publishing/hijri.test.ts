@@ -55,6 +55,25 @@ describe('hijri-month', () => {
     ]);
   });
 
+  test('setting a wrong day right also brings back the months that it pushed', async () => {
+    await moveAidilfitri();
+    expect(await moveAidilfitri()).toContain('Nothing changed');
+    expect(await editor.does('hijri-month 1448-10 2027-03-10')).toContain(
+      '1 Zulkaedah 1448 is Friday, 9 April 2027 again.',
+    );
+    expect((await editor.published()).prayerDays).toEqual([
+      ...kualaLumpur,
+      ...johorBahru,
+    ]);
+  });
+
+  test('but not a month whose own moon has been sighted since', async () => {
+    await moveAidilfitri();
+    await editor.does('hijri-month 1448-11 2027-04-08');
+    await editor.does('hijri-month 1448-10 2027-03-10');
+    expect(await hijriOn('2027-04-08')).toEqual(['1448-11-01', '1448-11-01']);
+  });
+
   test.each(['2027-03-08', '2027-03-11', '2027-09-03'])(
     '%s is refused, as Ramadan has 29 or 30 days',
     async date => {

@@ -8,6 +8,7 @@ import {
   hijriMonthAfter,
   LONG_MONTH,
   moveMonth,
+  nearestNextFirstDay,
   SHORT_MONTH,
   type FirstDays,
   type HijriMonth,
@@ -50,11 +51,23 @@ export async function setHijriMonth(
   const firstDays = firstDaysOf(published.values());
   checkPossible(firstDays, month, firstDay);
 
-  const moved = [...moveMonth(firstDays, month, firstDay)]
+  let settled = moveMonth(firstDays, month, firstDay);
+  // Correcting a wrong day also lets go of the months that it pushed.
+  for (const [each, {pushedFrom}] of [...setBefore].sort()) {
+    const began = settled.get(hijriMonthAfter(each, -1));
+    if (each > month && pushedFrom && began) {
+      const day = nearestNextFirstDay(began, pushedFrom);
+      settled = moveMonth(settled, each, day);
+    }
+  }
+  const moved = [...settled]
     .filter(([each, day]) => each === month || day !== firstDays.get(each))
     .sort();
   for (const [each, day] of moved) {
-    draft.change('hijri-months', each, setBefore.get(each), {firstDay: day});
+    const before = setBefore.get(each);
+    const pushedFrom =
+      each === month ? undefined : (before?.pushedFrom ?? firstDays.get(each));
+    draft.change('hijri-months', each, before, {firstDay: day, pushedFrom});
   }
   const setMonths = await draft.read('hijri-months');
   for (const [code, days] of byZone(published.values())) {
@@ -72,9 +85,11 @@ export async function setHijriMonth(
 
   for (const [each, day] of draft.problems.length > 0 ? [] : moved) {
     const why =
-      each === month ? '' : ', which keeps the month before at 29 or 30 days';
+      day === setMonths.get(each)?.pushedFrom
+        ? ' again'
+        : ', which keeps the month before at 29 or 30 days';
     draft.notes.push(
-      `${firstDayText(each)} is ${dateText.fullDate(day)}${why}.`,
+      `${firstDayText(each)} is ${dateText.fullDate(day)}${each === month ? '' : why}.`,
     );
   }
 }
