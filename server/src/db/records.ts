@@ -31,6 +31,31 @@ export const listRecords = async <C extends Collection>(
   ...(await readRecords(db, collection)).values(),
 ];
 
+/** Each `<key> <time>` whose time in `field` a publication replaced with its own. */
+export async function readRestamped(
+  db: Database,
+  collection: Collection,
+  field: string,
+): Promise<Set<string>> {
+  const {rows} = await sql<{
+    key: string;
+    was: string;
+    became: string;
+    at: Date;
+  }>`
+    select key, earlier.data ->> ${field} as was,
+      later.data ->> ${field} as became, published_at as at
+    from records earlier
+    join records later using (collection, key)
+    join publications on id = later.published_in
+    where collection = ${collection} and earlier.replaced_in = id`.execute(db);
+  return new Set(
+    rows
+      .filter(({became, at}) => became === at.toISOString())
+      .map(({key, was}) => `${key} ${was}`),
+  );
+}
+
 /** Every query in `read` sees the same publication. */
 export const readConsistently = <Result>(
   db: Database,

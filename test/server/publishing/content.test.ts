@@ -98,12 +98,30 @@ describe('English', () => {
     ).toContain('"a" has no Malay record');
   });
 
-  test('does not replace the Malay when --lang is forgotten', async () => {
-    await editor.write('qa-en.json', [answer('a')]);
-    expect(await editor.isRefused('import qa qa-en.json')).toContain(
-      'Add --lang en',
-    );
-  });
+  test.each(['qa-en.json', 'en.json', 'en/qa.json'])(
+    'in %s does not replace the Malay when --lang is forgotten',
+    async name => {
+      await editor.write(name, [answer('a')]);
+      expect(await editor.isRefused(`import qa ${name}`)).toContain(
+        'Add --lang en',
+      );
+    },
+  );
+});
+
+test('an edited sheet with its old time in it changes nothing the second time', async () => {
+  const sheet = (text: string, date = '2026-05-01') => [
+    answer('a', {answer: text, updatedAt: date}),
+  ];
+  const updatedAt = async () => (await content()).qa.ms[0].updatedAt;
+  await editor.imports('qa', sheet('Satu'));
+  await editor.imports('qa', sheet('Dua'));
+  editor.now += 60_000;
+  expect(await editor.imports('qa', sheet('Dua'))).toMatch(/^Nothing changed/);
+  await editor.imports('qa', sheet('Tiga'));
+  expect(await updatedAt()).toBe('2027-01-07T02:01:00.000Z');
+  await editor.imports('qa', sheet('Tiga', '2026-06-01'));
+  expect(await updatedAt()).toBe('2026-06-01');
 });
 
 describe('media', () => {

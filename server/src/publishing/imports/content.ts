@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {contentSchemas, type ContentKind} from '../../../../src/model/content';
 import {contentKinds} from '../../contentKinds';
+import {readRestamped} from '../../db/records';
 import {changedFields, isSame, type Draft, type Fields} from '../draft';
 import {contentLayout, englishFieldsOf} from '../layouts';
 import {Refusal} from '../problems';
@@ -10,7 +11,9 @@ import {attachMedia} from './attachMedia';
 import type {ImportOptions} from './options';
 import {unifySpelling} from './spelling';
 
-const ENGLISH_FILE = /[-_. ](en|english)\.\w+$/i;
+/** `qa-en.csv`, `en.json` or `en/qa.csv` */
+const ENGLISH_FILE =
+  /[-_. /\\](en|english)\.\w+$|[/\\](en|english)[/\\][^/\\]+$/i;
 
 function malayRecord(
   kind: ContentKind,
@@ -80,8 +83,15 @@ export async function importContent(
   }
 
   if (lang === 'ms') {
+    const stamp = rules.stamp?.field;
+    const restamped =
+      stamp && (await readRestamped(draft.desk.db, kind, stamp));
     for (const [id, {record}] of keyed) {
       const before = inMalay.get(id);
+      // The same sheet, imported again, must not bring its old time back.
+      if (before && restamped && restamped.has(`${id} ${record[stamp]}`)) {
+        delete record[stamp];
+      }
       const after = malayRecord(kind, record, before, draft.desk.now);
       draft.change(kind, id, before, contentSchemas[kind].parse(after));
     }
