@@ -73,6 +73,13 @@ describe('formats', () => {
     expect(await publishedDays()).toEqual([{...SEVENTH, dhuha: '07:45'}]);
   });
 
+  test('a time that lacks its pm is refused for that cause alone', async () => {
+    await editor.imports('prayer-times', week);
+    expect(
+      await editor.cannotImport('prayer-times', edited(2, {zohor: '1:20'})),
+    ).toMatch(/row 3, column zohor: .* needs pm.*: 1 problem/s);
+  });
+
   test('--zone does not relabel a file that names another zone', async () => {
     expect(
       await editor.cannotImport('prayer-times', week, '--zone JHR02'),

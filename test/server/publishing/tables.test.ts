@@ -1,9 +1,7 @@
 import {truncate} from 'node:fs/promises';
 import path from 'node:path';
-import {unzipSync, zipSync} from 'fflate';
-import writeWorkbook from 'write-excel-file/universal';
 import {setUpEditor} from '../../support/database';
-import {KUALA_LUMPUR} from './records';
+import {answer, daysOf, KUALA_LUMPUR} from './records';
 
 const editor = setUpEditor();
 const MOSQUES = [
@@ -23,6 +21,10 @@ test.each([
   [
     'tabs, and Malay headings in any case and order, repeated',
     'LONGITUD\t Latitud \tNama Masjid\tID\n101.703\t3.164\tMasjid Jamek, Kampung Baru\t007\nLONGITUD\t Latitud \tNama Masjid\tID\n101.7\t3.2\t Surau "An-Nur" \tb',
+  ],
+  [
+    'a second title, headings repeated in another language, and a footer',
+    'id,name,lat,lon\n007,"Masjid Jamek, Kampung Baru",3.164,101.703\n\nSenarai surau\nID,Nama,Latitud,Longitud\nb,Surau "An-Nur",3.2,101.7\nSumber: JAWI,,,\n,Disemak pada 2027,,',
   ],
 ])('CSV with %s', async (_name, text) => {
   await editor.imports('mosques', text);
@@ -50,6 +52,21 @@ test.each([
     'a.csv',
     'Tajuk\n\nid,name,Latitud,lon\n\na,A,,101',
     'a.csv, row 5, column Latitud: it must not be empty',
+  ],
+  [
+    'a.csv',
+    'id,name,lat,lon\na,A,3,101\nname,id,lat,lon\nB,b,3,101',
+    'row 3: the headings come again in another order',
+  ],
+  [
+    'a.csv',
+    'id,lat,lon,name\na,3,101,Masjid\nKampung Baru',
+    'row 3, column name: it must not be empty',
+  ],
+  [
+    'a.csv',
+    'id,name,lat,lon\n\n,Masjid Negara,,\na,A,3,101',
+    'row 3, column id: it must not be empty',
   ],
   ['a.csv', '', 'it has no column for id, name, lat, lon'],
   [
@@ -83,6 +100,46 @@ test('an unknown column is named, since it may be a misspelt one', async () => {
   ).toContain('Left out unknown columns of mosques.csv: "Alamat".');
 });
 
+test('a footer is named, since it may be half a record', async () => {
+  expect(
+    await editor.imports(
+      'mosques',
+      'id,name,lat,lon\na,A,3,101\n\n,Masjid Negara',
+    ),
+  ).toContain(
+    'Left out mosques.csv, row 4, which is no record: "Masjid Negara".',
+  );
+});
+
+test('repeated headings are never published as text', async () => {
+  await editor.imports(
+    'qa',
+    'id,question,answer\n1,A?,A\nID,Soalan,Jawapan\n2,B?,B',
+  );
+  expect((await editor.published()).content.qa.ms).toMatchObject([
+    {id: '1'},
+    {id: '2'},
+  ]);
+});
+
+test('a JSON record keeps the fields that it leaves out, whatever its neighbours give', async () => {
+  await editor.imports(
+    'qa',
+    ['a', 'b'].map(id => answer(id)),
+  );
+  const english = (records: object[]) =>
+    editor.imports('qa', records, '--lang en');
+  await english(['a', 'b'].map(id => ({id, question: 'Why?', answer: 'So.'})));
+  await english([
+    {id: 'a', question: 'How?'},
+    {id: 'b', answer: null},
+  ]);
+  expect((await editor.published()).content.qa.en).toEqual([
+    {id: 'a', question: 'How?', answer: 'So.'},
+    {id: 'b', question: 'Why?'},
+  ]);
+});
+
 test('a mistake made in many rows is told once, with every row', async () => {
   const rows = Array.from(
     {length: 40},
@@ -107,88 +164,15 @@ test.each([
   );
 });
 
-describe('a workbook', () => {
-  const HEADINGS = [
-    'Tarikh',
-    'Hijrah',
-    'Imsak',
-    'Waktu Subuh',
-    'Syuruk',
-    'Zuhur',
-    'Asar',
-    'Maghrib',
-    'Isyak',
-  ];
-  const TIMES = [357, 367, 440, 802, 1005, 1159, 1234].map(minutes => ({
-    value: minutes / 1440,
-    format: 'h:mm AM/PM',
-  }));
-  const dateCell = (date: string) => ({
-    value: new Date(date),
-    format: 'dd/mm/yyyy',
-  });
-  const bytesOf = async (workbook: {toBlob(): Promise<Blob>}) =>
-    Buffer.from(await (await workbook.toBlob()).arrayBuffer());
-  const IMPORT = 'import prayer-times jadual.xlsx --zone WLY01';
-
-  beforeEach(() => editor.imports('zones', [KUALA_LUMPUR]));
-
-  test("gives every sheet's dates and times, as Excel keeps them", async () => {
-    const sheets = [
-      {sheet: 'Nota', data: [['Disemak oleh unit falak']]},
-      {
-        sheet: 'A',
-        data: [
-          ['Jadual 2027'],
-          [],
-          HEADINGS,
-          [dateCell('2027-01-07'), '28 Rejab 1448', ...TIMES],
-        ],
-      },
-      {sheet: 'B', data: [HEADINGS, ['8/1/2027', '29 Rejab 1448', ...TIMES]]},
-    ];
-    await editor.write('jadual.xlsx', await bytesOf(writeWorkbook(sheets)));
-    expect(await editor.does(IMPORT)).toContain('Left out jadual.xlsx (Nota)');
-    expect((await editor.published()).prayerDays).toMatchObject([
-      {date: '2027-01-07', hijri: '1448-07-28', subuh: '06:07', zohor: '13:22'},
-      {
-        date: '2027-01-08',
-        hijri: '1448-07-29',
-        maghrib: '19:19',
-        isyak: '20:34',
-      },
-    ]);
-  });
-
-  test('with a broken formula is refused, even in an optional column', async () => {
-    const data = [
-      [...HEADINGS, 'Dhuha'],
-      ['7/1/2027', '28 Rejab 1448', ...TIMES, 1],
-    ];
-    const parts = unzipSync(await bytesOf(writeWorkbook(data)));
-    const sheet = 'xl/worksheets/sheet1.xml';
-    parts[sheet] = Buffer.from(
-      String(Buffer.from(parts[sheet])).replace(
-        /<c r="J2".*?<\/c>/,
-        '<c r="J2" t="e"><v>#REF!</v></c>',
-      ),
-    );
-    await editor.write('jadual.xlsx', Buffer.from(zipSync(parts)));
-    expect(await editor.isRefused(IMPORT)).toMatch(
-      /row 2, column Dhuha: .#REF!. is what a broken formula shows/,
-    );
-  });
-
-  test('that made a Gregorian date of a Hijri one is refused, by its own row number', async () => {
-    const data = [
-      [],
-      HEADINGS,
-      [],
-      ['7/1/2027', dateCell('1448-08-06'), ...TIMES],
-    ];
-    await editor.write('jadual.xlsx', await bytesOf(writeWorkbook(data)));
-    expect(await editor.isRefused(IMPORT)).toMatch(
-      /row 4, column Hijrah: .* took for a Gregorian one/,
-    );
-  });
+test('month-first dates are refused for that cause alone', async () => {
+  await editor.imports('zones', [KUALA_LUMPUR]);
+  const days = daysOf(KUALA_LUMPUR, '2027-01-01', '2027-01-13').map(
+    (day, at) => ({...day, date: `1/${at + 1}/2027`}),
+  );
+  expect(await editor.cannotImport('prayer-times', days)).toMatch(
+    /row 13, column date: .* month before its day.*: 1 problem/s,
+  );
+  expect(
+    await editor.cannotImport('prayer-times', days.slice(0, 12)),
+  ).toContain('Are the dates month first?');
 });

@@ -36,6 +36,9 @@ export const isAcceptable = ({rule}: Fault): boolean =>
 type Pair = [earlier: PrayerDay, later: PrayerDay];
 type IsNew = (day: PrayerDay, field: Fault['field']) => boolean;
 
+const pairsIn = (days: PrayerDay[]): Pair[] =>
+  days.slice(1).map((day, at) => [days[at], day]);
+
 const minutesApart = (a?: string, b?: string): number =>
   a && b && a !== b ? Math.abs(minutesOf(a) - minutesOf(b)) : 0;
 
@@ -94,7 +97,12 @@ function hijriFaults(pair: Pair, isNew: IsNew): Fault[] {
   if (!isNew(day, 'hijri') || hijriFollows(...pair)) {
     return [];
   }
-  const message = `Hijri dates skip or repeat: this is ${dateText.hijri(day.hijri)}, and ${other.date} is ${dateText.hijri(other.hijri)}.`;
+  const looksMonthFirst = day.date.slice(8) === other.date.slice(8);
+  const message =
+    `Hijri dates skip or repeat: this is ${dateText.hijri(day.hijri)}, and ${other.date} is ${dateText.hijri(other.hijri)}.` +
+    (looksMonthFirst
+      ? ' Are the dates month first? Write them day first.'
+      : '');
   return [{day, field: 'hijri', rule: 'hijri', message}];
 }
 
@@ -154,19 +162,18 @@ export function checkTimes(
 ): Fault[] {
   const isNew: IsNew = (day, field) =>
     published.get(day.date)?.[field] !== day[field];
-  const faults: Fault[] = [];
-  days.forEach((day, at) => {
-    faults.push(
-      ...orderFaults(day),
-      ...revisionFaults(day, published.get(day.date)),
-    );
-    if (at > 0) {
-      const pair: Pair = [days[at - 1], day];
-      faults.push(...stepFaults(pair, isNew), ...hijriFaults(pair, isNew));
-    }
-  });
+  const disorder = days.flatMap(orderFaults);
+  // Comparing a day that is out of order would only tell its fault again.
+  const disordered = new Set(disorder.map(fault => fault.day));
+  const ordered = days.filter(day => !disordered.has(day));
+  const faults = [
+    ...disorder,
+    ...ordered.flatMap(day => revisionFaults(day, published.get(day.date))),
+    ...pairsIn(ordered).flatMap(pair => stepFaults(pair, isNew)),
+    ...pairsIn(days).flatMap(pair => hijriFaults(pair, isNew)),
+  ];
   for (const zone of lives) {
-    const own = days.filter(day => day.zoneValidFrom === zone.validFrom);
+    const own = ordered.filter(day => day.zoneValidFrom === zone.validFrom);
     for (const month of groupBy(own, day => monthOf(day.date)).values()) {
       faults.push(...noonFaults(month, zone, isNew, solarNoon));
     }

@@ -6,11 +6,13 @@ import {
   isoDateSchema,
   timestampSchema,
 } from '../../../../src/model/fields';
+import {DAY_TIMES} from '../../../../src/model/prayerDay';
 import {Refusal} from '../problems';
 import {
   readDate,
   readHijriDate,
   readMoment,
+  readPrayerTime,
   readTime,
   weekdayNamed,
 } from './dates';
@@ -18,11 +20,13 @@ import {
 export type Reading = {value: unknown} | {fault: string};
 type Reader = (cell: string) => unknown;
 
-const SPREADSHEET_ERROR = /^#(REF!|NAME\?|VALUE!|DIV\/0!|N\/A|NUM!|#{3,})$/;
+const FORMULA_ERROR =
+  /^#(N\/A|NAME\?|(NULL|DIV\/0|VALUE|REF|NUM|SPILL|CALC)!)$/;
+const GARBLED = /^(#{4,}|\d[.,]\d+E\+\d\d)$/;
 const UNPRINTABLE = /[^\P{Cc}\t\n]|[\p{Cs}\uFFFE\uFFFF]/u;
 
 function readText(cell: string): string {
-  if (SPREADSHEET_ERROR.test(cell) || /^\d[.,]\d+E\+\d\d$/.test(cell)) {
+  if (GARBLED.test(cell)) {
     throw new Refusal(
       'was garbled by the spreadsheet. Format the column as Text and type it again',
     );
@@ -70,9 +74,6 @@ const readList = (cell: string): string[] =>
     .map(item => item.trim().replace(/^"(.*)"$/, '$1'))
     .filter(Boolean);
 
-const FORMULA_ERROR =
-  /^#(N\/A|NAME\?|(NULL|DIV\/0|VALUE|REF|NUM|SPILL|CALC)!)$/;
-
 const READERS = new Map<z.ZodTypeAny, Reader>([
   [isoDateSchema, readDate],
   [hijriDateSchema, readHijriDate],
@@ -86,6 +87,9 @@ function readerFor(field: string, schema: z.ZodTypeAny): Reader {
   }
   if (field === 'dayOfWeek') {
     return readWeekday;
+  }
+  if (DAY_TIMES.some(time => time === field)) {
+    return readPrayerTime;
   }
   if (schema instanceof z.ZodNumber) {
     return schema.isInt ? readWholeNumber : readDecimal;

@@ -21,6 +21,8 @@ export interface Grid {
   rows: string[][];
   /** The number that the editor sees beside `rows[0]`. */
   firstRow: number;
+  /** In JSON, each record has its own fields. */
+  leavesOut?(index: number, heading: string): boolean;
 }
 
 /** How many of a row's cells are known headings. */
@@ -111,7 +113,9 @@ function jsonGrids(text: string): Grid[] {
   const rows = records.map(record =>
     headings.map(heading => textOf(record[heading] ?? shared[heading])),
   );
-  return rows.length > 0 ? [{headings, rows, firstRow: 1}] : [];
+  const leavesOut = (index: number, heading: string): boolean =>
+    !(heading in records[index] || heading in shared);
+  return rows.length > 0 ? [{headings, rows, firstRow: 1, leavesOut}] : [];
 }
 
 async function workbookGrids(bytes: Buffer, score: Score): Promise<Grid[]> {

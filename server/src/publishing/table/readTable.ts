@@ -4,8 +4,10 @@ import type {Draft, Fields} from '../draft';
 import {placeText, Refusal, type Findings, type Place} from '../problems';
 import {listed, quoted} from '../wording';
 import {cellReader} from './cells';
+import {MONTH_FIRST} from './dates';
 import {readGrids, type Grid} from './grids';
 import {headingMatcher, isNeedless} from './headings';
+import {remarksIn} from './remarks';
 
 /** The columns of one kind of sheet. */
 export interface Layout<Item> {
@@ -61,7 +63,7 @@ function* rowsIn<Item>(
   {folder, file}: Pick<Row<Item>, 'folder' | 'file'>,
   shape: z.ZodRawShape,
   fieldOf: FieldOf,
-  {problems}: Findings,
+  {problems, notes}: Findings,
 ): Generator<Row<Item>> {
   const readers = Object.entries(shape).flatMap(([field, schema]) => {
     const at = grid.headings.findIndex(heading => fieldOf(heading) === field);
@@ -74,15 +76,30 @@ function* rowsIn<Item>(
     readers.map(({field, column}) => [field, column]),
   );
   const width = grid.headings.length;
+  const isHeadings = (cells: string[]): boolean =>
+    readers.every(({at}) => fieldOf(cells[at] ?? ''));
+  const remarks = remarksIn(grid.rows, isHeadings);
 
   for (const [index, cells] of grid.rows.entries()) {
     const row = grid.firstRow + index;
-    // Long tables repeat their headings, at each month for instance.
-    if (
-      cells.every(cell => !cell.trim()) ||
-      readers.every(({at}) => cells[at] === grid.headings[at])
-    ) {
+    if (cells.every(cell => !cell.trim())) {
       continue;
+    }
+    if (remarks.has(index)) {
+      notes.push(
+        `Left out ${placeText({file, row})}, which is no record: ${quoted(remarks.get(index))}.`,
+      );
+      continue;
+    }
+    // Long tables repeat their headings, at each month for instance.
+    if (isHeadings(cells)) {
+      if (readers.every(({at, field}) => fieldOf(cells[at]) === field)) {
+        continue;
+      }
+      const message =
+        'the headings come again in another order. Put this table in a sheet of its own.';
+      problems.push({file, row, message});
+      return;
     }
     if (cells.length > width && cells.slice(width).join('').trim()) {
       const message =
@@ -93,6 +110,9 @@ function* rowsIn<Item>(
     const known = problems.length;
     const record: Fields = {};
     for (const {field, at, column, isOptional, read} of readers) {
+      if (isOptional && grid.leavesOut?.(index, grid.headings[at])) {
+        continue;
+      }
       const cell = cells[at]?.trim();
       const reading = cell
         ? read(cell)
@@ -142,7 +162,12 @@ async function readFile<Item>(
       );
     }
     const origin = {folder: path.dirname(file), file: name};
-    return [...rowsIn<Item>(grid, origin, shape, fieldOf, draft)];
+    const rows = [...rowsIn<Item>(grid, origin, shape, fieldOf, draft)];
+    // Its other dates were misread, and their faults would bury the cause.
+    const isMonthFirst = draft.problems.some(
+      problem => problem.file === name && problem.rule === MONTH_FIRST,
+    );
+    return isMonthFirst ? [] : rows;
   });
 }
 

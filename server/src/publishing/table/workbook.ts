@@ -1,18 +1,15 @@
-import {unzipSync, zipSync} from 'fflate';
+import {strFromU8, unzipSync, zipSync, type Unzipped} from 'fflate';
 import readWorkbook from 'read-excel-file/node';
+import {addDays} from '../../../../src/model/calendar';
 import {MB} from '../inputFile';
 import {Refusal} from '../problems';
 
 const MOST_UNPACKED_MB = 250;
 const ERROR_CELL = /(<(?:\w+:)?c [^>]*\bt=")e"/g;
 
-/**
- * The library reads a cell such as `#REF!` as empty, which would clear what is
- * published. Marked as text, it comes through as it does in a CSV file.
- */
-function withErrorsAsText(bytes: Buffer): Buffer {
+function unpack(bytes: Buffer): Unzipped {
   let size = 0;
-  const parts = unzipSync(bytes, {
+  return unzipSync(bytes, {
     filter({originalSize}) {
       size += originalSize;
       if (size > MOST_UNPACKED_MB * MB) {
@@ -23,6 +20,13 @@ function withErrorsAsText(bytes: Buffer): Buffer {
       return true;
     },
   });
+}
+
+/**
+ * The library reads a cell such as `#REF!` as empty, which would clear what is
+ * published. Marked as text, it comes through as it does in a CSV file.
+ */
+function withErrorsAsText(bytes: Buffer, parts: Unzipped): Buffer {
   const faulty = Object.entries(parts)
     .map(([name, part]) => ({
       name,
@@ -35,11 +39,28 @@ function withErrorsAsText(bytes: Buffer): Buffer {
   return faulty.length > 0 ? Buffer.from(zipSync(parts, {level: 0})) : bytes;
 }
 
+/**
+ * LibreOffice takes a Hijri date for one of the Julian calendar, which in the
+ * 1400s lies nine days behind the library's. Excel leaves it as text.
+ */
+const asTypedInLibreOffice = (cell: unknown): unknown =>
+  cell instanceof Date && Math.floor(cell.getUTCFullYear() / 100) === 14
+    ? addDays(cell.toISOString().slice(0, 10), -9)
+    : cell;
+
 export async function readSheets(
   bytes: Buffer,
 ): Promise<{sheet: string; data: unknown[][]}[]> {
   try {
-    return await readWorkbook(withErrorsAsText(bytes));
+    const parts = unpack(bytes);
+    const sheets = await readWorkbook(withErrorsAsText(bytes, parts));
+    const maker = parts['docProps/app.xml'];
+    return maker && strFromU8(maker).includes('LibreOffice')
+      ? sheets.map(({sheet, data}) => ({
+          sheet,
+          data: data.map(row => row.map(asTypedInLibreOffice)),
+        }))
+      : sheets;
   } catch (error) {
     throw error instanceof Refusal
       ? error
