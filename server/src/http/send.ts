@@ -18,13 +18,11 @@ export function writeAnswer(
   response: ServerResponse,
   {status, headers, body}: Answer,
 ): void {
-  response.writeHead(status, headers);
-  if (body.length <= response.writableHighWaterMark) {
-    response.end(body, 'latin1');
-  } else {
-    // A shutdown cuts a reply that has ended, even if it has not all gone out.
-    response.write(body, 'latin1', () => response.end());
-  }
+  // Not `end(body)`, which is slower, and after which a shutdown would cut the
+  // reply even if it had not all gone out.
+  response
+    .writeHead(status, headers)
+    .write(body, 'latin1', () => response.end());
 }
 
 export const writePrepared = (
