@@ -4,6 +4,7 @@ import {get} from 'node:http';
 import {connect, createServer, type Socket} from 'node:net';
 import path from 'node:path';
 import {json} from 'node:stream/consumers';
+import {Client} from 'pg';
 import {SAMPLES_DIR} from '../../../dev/samples/files';
 import {createScratchDatabase} from '../../../dev/scratchDatabase';
 import {
@@ -42,7 +43,11 @@ async function start(env = editor.env) {
 /** A line to the test's database that can be cut and mended. */
 async function breakableLine() {
   const address = new URL(editor.env.DATABASE_URL);
-  const target = {host: address.hostname, port: Number(address.port || 5432)};
+  const {host, port: realPort} = new Client(address.href);
+  const target = host.startsWith('/')
+    ? {path: `${host}/.s.PGSQL.${realPort}`}
+    : {host, port: realPort};
+  address.searchParams.delete('host');
   const sockets: Socket[] = [];
   const server = createServer(near => {
     const far = connect(target);
