@@ -113,7 +113,7 @@ export function tourOf(page: Page, language: Language): Stop[] {
       name: 'PrayerTimes',
       before: back(1),
       door: tab(words.section.PrayerTimes),
-      sign: button(/, Imsak /),
+      sign: button(new RegExp(`^${words.year.today}, `)),
     },
     {name: 'IslamicYear', door: button(words.year.title), sign: firstRow},
     {

@@ -29,7 +29,7 @@ test('acceptance 4: offline prayer times', async () => {
   sees('Offline · updated yesterday');
   expect(
     screen.getByLabelText(
-      /^Friday, 8 January 2027, 29 Rejab 1448, Imsak 5:58 am.*Maghrib 7:20 pm/,
+      /^Today, Friday, 8 January 2027, 29 Rejab 1448, Imsak 5:58 am.*Maghrib 7:20 pm/,
     ),
   ).toBeOnTheScreen();
   await press('Next month');

@@ -92,6 +92,7 @@ export const TimesCell = memo(function TimesCellView({
   const {day, isToday, metrics} = row;
   const occasion = occasionOn(day);
   const spoken = [
+    ...(isToday ? [t('year.today')] : []),
     text.fullDate(day.date),
     text.hijri(hijri),
     ...(occasion ? [t(`occasion.${occasion}`)] : []),
