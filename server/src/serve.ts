@@ -4,6 +4,7 @@ import {issuer} from '../../src/model/issuer';
 import {readServiceConfig} from './config';
 import {migrate, openDatabase, postgresSource} from './db';
 import {createApp} from './http/app';
+import {keepTicksFast} from './http/keepTicksFast';
 import {reasonOf, type Log} from './http/log';
 import {watchSource} from './http/watchSource';
 
@@ -16,6 +17,7 @@ async function serve(): Promise<void> {
   const {databaseUrl, host, port, publicUrl, mediaDir} = readServiceConfig(
     process.env,
   );
+  keepTicksFast();
   const db = openDatabase(databaseUrl);
   const watcher = await migrate(db)
     .then(() => watchSource(postgresSource(db), {publicUrl, log}))
