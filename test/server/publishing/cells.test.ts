@@ -158,3 +158,14 @@ test('whatever the app writes as a date or a time reads back the same', () => {
     {seed: 1448, numRuns: 500},
   );
 });
+
+test('a name or id reads the same whatever space is in it, and prose stays as written', () => {
+  for (const space of ['\u00a0', '  ', '\n']) {
+    const cell = `Shah${space}Alam`;
+    expect(['id', 'name', 'answer'].map(field => read(field, cell))).toEqual([
+      {value: 'Shah Alam'},
+      {value: 'Shah Alam'},
+      {value: cell},
+    ]);
+  }
+});

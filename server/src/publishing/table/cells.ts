@@ -37,6 +37,9 @@ function readText(cell: string): string {
   return cell;
 }
 
+/** These tell records apart, so spacing that cannot be seen must not make a second one. */
+const readName = (cell: string): string => readText(cell).replace(/\s+/g, ' ');
+
 // Decimals here are coordinates, where a comma cannot be marking thousands.
 function readDecimal(cell: string): number {
   if (!/^[+-]?(\d+|\d*[.,]\d+)(e[+-]?\d+)?°?$/i.test(cell)) {
@@ -84,6 +87,9 @@ const READERS = new Map<z.ZodTypeAny, Reader>([
 function readerFor(field: string, schema: z.ZodTypeAny): Reader {
   if (schema instanceof z.ZodOptional) {
     return readerFor(field, schema.unwrap());
+  }
+  if (field === 'id' || field === 'name') {
+    return readName;
   }
   if (field === 'dayOfWeek') {
     return readWeekday;
