@@ -8,8 +8,6 @@ import {layout} from './Layout';
 interface Props extends Omit<CardProps, 'children'> {
   title: string;
   detail?: string;
-  /** Cuts a long detail short. The title is always whole. */
-  detailLines?: number;
   leading?: ReactNode;
   /** In place of the chevron. */
   trailing?: ReactNode;
@@ -19,7 +17,6 @@ interface Props extends Omit<CardProps, 'children'> {
 export function RowCard({
   title,
   detail,
-  detailLines,
   leading,
   trailing,
   style,
@@ -35,8 +32,7 @@ export function RowCard({
         {detail ? (
           <AppText
             variant="detail"
-            tone={card.kind === 'tinted' ? 'body' : 'muted'}
-            numberOfLines={detailLines}>
+            tone={card.kind === 'tinted' ? 'body' : 'muted'}>
             {detail}
           </AppText>
         ) : null}

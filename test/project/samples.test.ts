@@ -5,6 +5,7 @@ import {sampleRecords, SAMPLES_DIR} from '../../dev/samples';
 import {importFilesOf} from '../../dev/samples/importFiles';
 import {CONTENT_KINDS} from '../../src/model/content';
 import {setUpEditor} from '../support/database';
+import {day as publishedDay} from '../server/http/records';
 
 const samples = sampleRecords('2027-01-07');
 const {content, quran} = samples;
@@ -13,16 +14,9 @@ describe('the sample timetables', () => {
   const days = samples.prayerDays.filter(day => day.zoneCode === 'WLY01');
 
   test('equal the published times of Kuala Lumpur on 7 January 2027', () => {
-    expect(days.find(day => day.date === '2027-01-07')).toMatchObject({
-      hijri: '1448-07-28',
-      imsak: '05:57',
-      subuh: '06:07',
-      syuruk: '07:20',
-      zohor: '13:22',
-      asar: '16:45',
-      maghrib: '19:19',
-      isyak: '20:34',
-    });
+    expect(days.find(day => day.date === '2027-01-07')).toMatchObject(
+      publishedDay(),
+    );
   });
 
   test('have Ramadan from 8 February to 9 March', () => {
